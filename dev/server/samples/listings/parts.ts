@@ -1,0 +1,151 @@
+import { DAY, HOUR, type CategorySample } from './sample-listing';
+
+export const PARTS: CategorySample[] = [
+  {
+    owner: 'partsShop',
+    minutesAgo: 4 * HOUR + 5,
+    type: 'compressor',
+    title: 'كمبروسر TM-16 جديد لثلاجات الدينا',
+    description: [
+      'كمبروسر مع الكلتش والبكرة، متوفر 12 و24 فولت.',
+      'يشتغل على فريون R404A وعليه ضمان ستة أشهر.',
+      'نشحن لكل المناطق.',
+    ].join('\n'),
+    city: 'dammam',
+    priceSar: 1150,
+    specs: {
+      model: 'TM-16',
+      partNumber: 'TM16-24V',
+      fits: 'ثيرمو كينج V-500، كارير Xarios 600',
+      condition: 'new',
+    },
+    pictures: [
+      { subject: 'compressor', colour: 'silver', scene: 'workbench' },
+      { subject: 'compressor', colour: 'silver', scene: 'studio', mirrored: true },
+    ],
+  },
+  {
+    owner: 'partsShop',
+    minutesAgo: 16 * HOUR,
+    type: 'fan',
+    title: 'مروحة مكثف 12 بوصة 24 فولت',
+    description: [
+      'مروحة شفط مقاومة للماء والغبار، مع الشبك والفيش.',
+      'سعر خاص للورش من عشر حبات.',
+    ].join('\n'),
+    city: 'dammam',
+    priceSar: 240,
+    specs: { make: 'Carrier', fits: 'كارير Xarios وCitimax', condition: 'new' },
+    pictures: [
+      { subject: 'fan', colour: 'sky', scene: 'studio' },
+      { subject: 'fan', colour: 'sky', scene: 'workbench', mirrored: true },
+    ],
+  },
+  {
+    owner: 'workshop',
+    minutesAgo: DAY + 20 * HOUR,
+    type: 'electrical',
+    title: 'كرت تحكم ثيرموكنج تشليح مجرب',
+    description: [
+      'كرت مفكوك من وحدة شغالة، ما دخله لحام ولا رطوبة.',
+      'أبرمجه على وحدتك مجانا داخل الطائف.',
+      'على السوم.',
+    ].join('\n'),
+    city: 'taif',
+    specs: {
+      make: 'Thermo King',
+      model: 'SR-3',
+      fits: 'SLXe 300، SLXe 400',
+      condition: 'salvaged',
+    },
+    pictures: [
+      { subject: 'controlBoard', colour: 'green', scene: 'workbench' },
+      { subject: 'controlBoard', colour: 'green', scene: 'studio', mirrored: true },
+    ],
+  },
+  {
+    owner: 'partsShop',
+    minutesAgo: 3 * DAY + 8 * HOUR,
+    type: 'consumable',
+    title: 'فريون R404A أسطوانة 10.9 كيلو',
+    description: [
+      'أسطوانات مختومة لوحدات التجميد، ومع كل أسطوانة فلتر مجفف.',
+      'يتوفر أيضا R134a لوحدات التبريد.',
+    ].join('\n'),
+    city: 'qatif',
+    priceSar: 420,
+    specs: { fits: 'وحدات التجميد العاملة على R404A', condition: 'new' },
+    pictures: [
+      { subject: 'refrigerant', colour: 'orange', scene: 'studio' },
+      { subject: 'refrigerant', colour: 'orange', scene: 'workbench', mirrored: true },
+    ],
+  },
+  {
+    owner: 'partsShop',
+    minutesAgo: 6 * DAY + 6 * HOUR,
+    type: 'coil',
+    title: 'رديتر مكثف زنوتي مواسير نحاس',
+    description: [
+      'مكثف نحاس بزعانف ألمنيوم، مفحوص بضغط النيتروجين.',
+      'حل مناسب إذا التبريد ضعيف وقت الظهر.',
+      'أرسل صورة لوحة الوحدة ونتأكد لك من المقاس.',
+    ].join('\n'),
+    city: 'dammam',
+    priceSar: 880,
+    specs: { make: 'Zanotti', fits: 'زانوتي Z350 وZ380', condition: 'new' },
+    pictures: [
+      { subject: 'condenserCoil', colour: 'silver', scene: 'warmStudio' },
+      { subject: 'condenserCoil', colour: 'silver', scene: 'workbench', mirrored: true },
+    ],
+  },
+  {
+    owner: 'bodyBuilder',
+    minutesAgo: 10 * DAY,
+    type: 'body_part',
+    title: 'طقم مفصلات وقفل باب ثلاجة ستانلس',
+    description: [
+      'الطقم لدرفة واحدة: عمود قفل بيد ومفصلتين مع المسامير.',
+      'ستانلس ما يصدي، ويتوفر ربل أبواب بالمتر.',
+    ].join('\n'),
+    city: 'al-kharj',
+    priceSar: 350,
+    specs: { fits: 'صناديق الدينا واللوري', condition: 'new' },
+    pictures: [
+      { subject: 'doorHardware', colour: 'silver', scene: 'workbench' },
+      { subject: 'doorHardware', colour: 'silver', scene: 'warmStudio', mirrored: true },
+    ],
+  },
+  {
+    owner: 'partsShop',
+    minutesAgo: 15 * DAY,
+    type: 'consumable',
+    title: 'Filter service kit for Thermo King trailer units',
+    description: [
+      'Oil and fuel filters with two driers, enough for one full service.',
+      'Aftermarket parts, in stock and shipped the same day.',
+    ].join('\n'),
+    city: 'al-khobar',
+    priceSar: 310,
+    specs: {
+      make: 'Thermo King',
+      partNumber: 'SK-3000',
+      fits: 'SLX, SLXe and SB series',
+      condition: 'new',
+    },
+    pictures: [{ subject: 'filters', colour: 'blue', scene: 'warmStudio' }],
+  },
+  {
+    owner: 'roadService',
+    minutesAgo: 22 * DAY,
+    type: 'compressor',
+    title: 'كمبرسر دنسو مجدد لباص هايس',
+    description: [
+      'مغير له الصوفة والرمان ومجرب على الجهاز.',
+      'ضمان شهر، ونخصم 100 ريال إذا سلمت القديم.',
+    ].join('\n'),
+    city: 'madinah',
+    priceSar: 650,
+    specs: { make: 'Denso', fits: 'تويوتا هايس 2012 إلى 2019', condition: 'refurbished' },
+    pictures: [{ subject: 'compressor', colour: 'charcoal', scene: 'warmStudio', mirrored: true }],
+  },
+];
