@@ -6,7 +6,6 @@ import {
   PAINTS,
   PANEL,
   PLASTIC,
-  RUBBER,
   STEEL,
   tone,
 } from '../drawing/colours';

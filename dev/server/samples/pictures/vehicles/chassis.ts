@@ -59,7 +59,7 @@ export function undercarriage(size: VehicleSize): Model {
 
 /** The near wheels. One under the cab sits in an arch, and the others under mudguards. */
 export function nearWheels(size: VehicleSize): Model {
-  const { axles, cab, wheelRadius } = size;
+  const { axles, cab } = size;
   return axles.flatMap((x) => {
     const plane = hub(size, x, cab.halfWidth + 0.02);
     const isUnderCab = x > cab.back;
