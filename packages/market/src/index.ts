@@ -1,5 +1,6 @@
 export * from './calendar';
 export * from './categories';
+export * from './category-fit';
 export * from './cities';
 export * from './fields';
 export * from './language';
