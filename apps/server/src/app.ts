@@ -1,0 +1,54 @@
+import type { FastifyInstance } from 'fastify';
+import type { Authenticate } from './core/access';
+import { connectDatabase } from './core/db/database';
+import { migrate } from './core/db/migrate';
+import { openApiDocument } from './core/http/openapi';
+import { serveRoutes } from './core/http/serve-routes';
+import { createHttpServer } from './core/http/server';
+import { runJobs } from './core/jobs';
+import { createLog } from './core/log';
+import type { Settings } from './core/settings';
+import { reasonOf, SetupError } from './core/startup';
+import { jobHandlers } from './job-handlers';
+import { servePhotos } from './modules/media/routes';
+import { routeHandlers } from './route-handlers';
+import { createServices, type Outside, type Services } from './services';
+
+export interface App {
+  http: FastifyInstance;
+  services: Services;
+  listen(): Promise<void>;
+  /** Finishes the requests and jobs under way, then lets go of the database. */
+  close(): Promise<void>;
+}
+
+export async function assembleApp(settings: Settings, outside: Outside): Promise<App> {
+  const log = createLog(settings);
+  const db = await connectDatabase(settings.DATABASE_URL, log);
+  await migrate(db);
+
+  const http = await createHttpServer(settings, log);
+  const services = createServices(settings, db, outside);
+  const authenticate: Authenticate = (token) => services.sessions.authenticate(token);
+  const openApi = JSON.stringify(openApiDocument(settings.PUBLIC_URL));
+
+  serveRoutes(http, routeHandlers(services), authenticate);
+  servePhotos(http, services.media);
+  http.get('/openapi.json', (_, reply) => reply.type('application/json').send(openApi));
+  const jobs = await runJobs(db, jobHandlers(services), log);
+
+  return {
+    http,
+    services,
+    async listen() {
+      await http.listen({ host: settings.HOST, port: settings.PORT }).catch((error: unknown) => {
+        throw new SetupError(`Cannot listen: ${reasonOf(error)}. Check HOST and PORT.`);
+      });
+    },
+    async close() {
+      await http.close();
+      await jobs.stop();
+      await db.pool.end();
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import type { Page, PageQuery } from '@qaris/contract';
+import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
+import { invalid } from '../refusal';
+
+/** A row with its place in a list: its sort keys, joined by underscores. */
+export interface Positioned {
+  position: string;
+}
+
+export interface Slice {
+  /** The sort keys of the last row already seen. */
+  after: string[] | null;
+  offset: number;
+  /** One more than the page holds, which tells whether another page follows. */
+  take: number;
+}
+
+export function sliceOf({ page, limit, cursor }: PageQuery, keyCount = 1): Slice {
+  const after = cursor?.split('_') ?? null;
+  if (after && (after.length !== keyCount || !after.every((key) => /^-?\d{1,18}$/.test(key)))) {
+    throw invalid({ cursor: 'invalid' });
+  }
+  return { after, offset: after ? 0 : (page - 1) * limit, take: limit + 1 };
+}
+
+export function toPage<Row extends Positioned>(rows: Row[], { limit }: PageQuery): Page<Row> {
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: rows.length > limit ? items.at(-1)!.position : null };
+}
+
+export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {
+  return { items: page.items.map(toItem), nextCursor: page.nextCursor };
+}
+
+/** One page of a query, by a column that only grows, highest first. */
+export async function newestFirst<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  column: StringReference<Schema, Table>,
+  paging: PageQuery,
+): Promise<Page<Row>> {
+  const { after, offset, take } = sliceOf(paging);
+  const key = sql.ref<string>(column);
+  const rows = await (after ? query.where(sql<boolean>`${key} < ${after[0]}::bigint`) : query)
+    .select(sql<string>`${key}::text`.as('position'))
+    .orderBy(key, 'desc')
+    .offset(offset)
+    .limit(take)
+    .$castTo<Row & Positioned>()
+    .execute();
+  return toPage(rows as (Row & Positioned)[], paging);
+}

@@ -1,0 +1,77 @@
+import type { User } from '@qaris/contract';
+import type {
+  CategoryId,
+  DealKind,
+  Instant,
+  Language,
+  ListingStatus,
+  ListingType,
+  Money,
+  RatePeriod,
+  Specs,
+} from '@qaris/market';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+/** `pg` hands 64-bit integers over as text. */
+type BigInteger = string;
+
+/** The tables as `migrations/` leaves them, with their names in camel case. */
+export interface Tables {
+  users: {
+    id: Generated<string>;
+    phone: string | null;
+    email: string | null;
+    displayName: Generated<string>;
+    city: string | null;
+    avatarId: string | null;
+    language: Language;
+    role: Generated<User['role']>;
+    status: Generated<User['status']>;
+    suspensionReason: string | null;
+    termsAcceptedAt: Instant | null;
+    isProfileComplete: GeneratedAlways<boolean>;
+    createdAt: Instant;
+  };
+  blocks: {
+    blockerId: string;
+    blockedId: string;
+    seq: GeneratedAlways<BigInteger>;
+    createdAt: Instant;
+  };
+  sessions: { tokenHash: string; userId: string; lastUsedAt: Instant };
+  signInCodes: { key: string; codeHash: string; tries: Generated<number>; sentAt: Instant };
+  dailyQuotas: { day: string; key: string; used: number };
+  uploads: { id: string; ownerId: string; discardAfter: Instant | null };
+  attachments: { recordId: string; uploadId: string; isPublic: boolean };
+  listings: {
+    id: Generated<string>;
+    seq: Generated<BigInteger>;
+    ownerId: string;
+    ownerStatus: Generated<User['status']>;
+    draftId: string | null;
+    status: Generated<ListingStatus>;
+    isListed: GeneratedAlways<boolean>;
+    categoryId: CategoryId;
+    dealKind: DealKind;
+    type: ListingType | null;
+    city: string;
+    priceSar: Money | null;
+    ratePeriod: RatePeriod | null;
+    cheapRank: GeneratedAlways<BigInteger>;
+    dearRank: GeneratedAlways<BigInteger>;
+    makeKey: string | null;
+    year: GeneratedAlways<number | null>;
+    capacityTons: GeneratedAlways<string | null>;
+    lowestTemp: GeneratedAlways<number | null>;
+    createdAt: Instant;
+    updatedAt: Instant;
+    title: string;
+    specs: Specs;
+    cargoType: string | null;
+    route: string | null;
+    photoIds: string[];
+    words: string;
+    description: string;
+  };
+  categoryCounts: { categoryId: CategoryId; activeCount: number };
+}

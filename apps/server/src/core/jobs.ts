@@ -1,0 +1,48 @@
+import {
+  Logger as QueueLogger,
+  run,
+  runMigrations,
+  type Runner,
+  type TaskList,
+} from 'graphile-worker';
+import { sql } from 'kysely';
+import type { Logger } from 'pino';
+import type { Database, Tx } from './db/database';
+
+/** Work that follows a change, by name. A job may run twice, so each is safe to repeat. */
+interface JobPayloads {
+  deleteFiles: { uploadIds: string[] };
+  tidyUp: object;
+}
+
+export type JobHandlers = {
+  [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void>;
+};
+
+const SCHEDULE = ['17 * * * * tidyUp'];
+
+/** The job is committed with the change that calls for it, or not at all. */
+export async function queueJob<Name extends keyof JobPayloads>(
+  tx: Tx,
+  name: Name,
+  payload: JobPayloads[Name],
+): Promise<void> {
+  await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`.execute(tx);
+}
+
+export async function migrateJobQueue(db: Database): Promise<void> {
+  await runMigrations({ pgPool: db.pool, logger: new QueueLogger(() => () => undefined) });
+}
+
+export function runJobs(db: Database, handlers: JobHandlers, log: Logger): Promise<Runner> {
+  return run({
+    pgPool: db.pool,
+    taskList: handlers as TaskList,
+    crontab: SCHEDULE.join('\n'),
+    concurrency: 3,
+    noHandleSignals: true,
+    logger: new QueueLogger(() => (level: string, message) => {
+      if (level === 'error' || level === 'warning') log.warn(message);
+    }),
+  });
+}

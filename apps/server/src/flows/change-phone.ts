@@ -1,0 +1,28 @@
+import type { CodeSent, User } from '@qaris/contract';
+import type { Viewer } from '../core/access';
+import type { Challenge } from '../modules/auth/codes';
+import type { Services } from '../services';
+
+export function requestPhoneCode(
+  { codes }: Services,
+  viewer: Viewer,
+  phone: string,
+  ip: string,
+): Promise<CodeSent> {
+  return codes.send(challengeFor(viewer, phone), viewer.language, ip);
+}
+
+export function changePhone(
+  { codes, users }: Services,
+  viewer: Viewer,
+  phone: string,
+  code: string,
+): Promise<User> {
+  return codes.redeem(challengeFor(viewer, phone), code, (tx) =>
+    users.setPhone(tx, viewer.id, phone),
+  );
+}
+
+function challengeFor(viewer: Viewer, address: string): Challenge {
+  return { identity: { kind: 'phone', address }, purpose: `new-phone-of:${viewer.id}` };
+}

@@ -1,0 +1,20 @@
+import type { authRoutes, Routes } from '@qaris/contract';
+import type { Handlers } from '../core/http/handlers';
+import type { Services } from '../services';
+import { changePhone, requestPhoneCode } from './change-phone';
+import { deleteListing } from './delete-listing';
+import { signIn } from './sign-in';
+
+export function flowHandlers(
+  services: Services,
+): Handlers<typeof authRoutes & Pick<Routes, 'deleteListing'>> {
+  return {
+    requestCode: ({ body: { identity, language }, ip }) =>
+      services.codes.send({ identity, purpose: 'sign-in' }, language, ip),
+    verifyCode: ({ body, ip }) => signIn(services, body, ip),
+    signOut: ({ viewer }) => services.sessions.close(viewer),
+    requestPhoneCode: ({ viewer, body, ip }) => requestPhoneCode(services, viewer, body.phone, ip),
+    changePhone: ({ viewer, body }) => changePhone(services, viewer, body.phone, body.code),
+    deleteListing: ({ viewer, id }) => deleteListing(services, viewer.id, id),
+  };
+}

@@ -1,0 +1,14 @@
+import type { JobHandlers } from './core/jobs';
+import type { Services } from './services';
+
+export function jobHandlers(services: Services): JobHandlers {
+  return {
+    deleteFiles: ({ uploadIds }) => services.media.deleteFiles(uploadIds),
+    async tidyUp() {
+      await services.media.discardNeverAttached();
+      await services.codes.forgetExpired();
+      await services.sessions.forgetExpired();
+      await services.quotas.forgetPastDays(services.db);
+    },
+  };
+}

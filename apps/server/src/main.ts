@@ -1,0 +1,29 @@
+import closeWithGrace from 'close-with-grace';
+import { assembleApp } from './app';
+import { systemClock } from './core/clock';
+import { readSettings, Settings } from './core/settings';
+import { runProgram } from './core/startup';
+import { FolderSettings, folderStore } from './outside/files/folder';
+import { smtpMail, SmtpSettings } from './outside/mail/smtp';
+import { KannelSettings, kannelSms } from './outside/sms/kannel';
+
+const ProductionSettings = Settings.extend({
+  ...KannelSettings.shape,
+  ...SmtpSettings.shape,
+  ...FolderSettings.shape,
+});
+
+await runProgram(async () => {
+  const settings = readSettings(ProductionSettings, process.env);
+  const app = await assembleApp(settings, {
+    sms: kannelSms(settings),
+    mail: smtpMail(settings),
+    files: await folderStore(settings.FILES_FOLDER),
+    clock: systemClock,
+  });
+  await app.listen();
+  closeWithGrace(async ({ err }) => {
+    if (err) app.http.log.fatal({ err }, 'stopping after an unexpected error');
+    await app.close();
+  });
+});

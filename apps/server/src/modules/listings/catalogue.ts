@@ -1,0 +1,58 @@
+import type {
+  Category,
+  Listing,
+  ListingCard,
+  ListingSearch,
+  OwnListingsQuery,
+  Page,
+} from '@qaris/contract';
+import { CATEGORIES, CATEGORY_IDS } from '@qaris/market';
+import type { Database } from '../../core/db/database';
+import { mapPage } from '../../core/db/paging';
+import { found } from '../../core/refusal';
+import type { MediaLinks } from '../media/links';
+import { toPerson } from '../users/person';
+import { toCard } from './cards';
+import * as repository from './repository';
+import { searchListings } from './search';
+
+/** Reads listings as a given viewer may see them. */
+export class Catalogue {
+  constructor(
+    private readonly db: Database,
+    private readonly links: MediaLinks,
+  ) {}
+
+  async categories(): Promise<Page<Category>> {
+    const counts = await repository.findCounts(this.db, {});
+    const items = CATEGORY_IDS.map((id) => ({
+      id,
+      kind: id,
+      nameAr: CATEGORIES[id].nameAr,
+      nameEn: CATEGORIES[id].nameEn,
+      activeCount: counts.find(({ categoryId }) => categoryId === id)?.activeCount ?? 0,
+    }));
+    return { items, nextCursor: null };
+  }
+
+  async search(viewerId: string | null, search: ListingSearch): Promise<Page<ListingCard>> {
+    return mapPage(await searchListings(this.db, viewerId, search), (row) =>
+      toCard(row, this.links),
+    );
+  }
+
+  async own(ownerId: string, query: OwnListingsQuery): Promise<Page<ListingCard>> {
+    return mapPage(await repository.findOwn(this.db, ownerId, query), (row) =>
+      toCard(row, this.links),
+    );
+  }
+
+  async get(viewerId: string | null, id: string): Promise<Listing> {
+    const row = found((await repository.findListing(this.db, { id, viewerId }))[0]);
+    return {
+      ...toCard(row, this.links),
+      photos: row.photoIds.map((photoId) => this.links.lasting(photoId).url),
+      seller: toPerson(row, this.links),
+    };
+  }
+}

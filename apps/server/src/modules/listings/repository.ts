@@ -1,0 +1,96 @@
+import type { ListingInput, OwnListingsQuery, Page } from '@qaris/contract';
+import { listingWords, makeKey } from '@qaris/market';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { Db, Tx } from '../../core/db/database';
+import { newestFirst } from '../../core/db/paging';
+import { prepared, type Slots } from '../../core/db/prepared';
+import type { Tables } from '../../core/db/tables';
+import { PERSON_COLUMNS } from '../users/person';
+import { readableBy } from '../visibility/conditions';
+import { CARD_COLUMNS, type CardRow } from './cards';
+
+export type ListingRow = Selectable<Tables['listings']>;
+type Content = Omit<ListingInput, 'photos' | 'draftId'> & Pick<ListingRow, 'makeKey' | 'words'>;
+
+/** The columns that hold what the owner wrote, with those that are derived from it for finding. */
+export function contentColumns({
+  photos: _photos,
+  draftId: _draftId,
+  ...content
+}: ListingInput): Content {
+  return {
+    ...content,
+    makeKey: content.specs.make ? makeKey(content.specs.make) : null,
+    // Index words hold only letters and digits, so this is a valid tsvector as it stands.
+    words: listingWords(content).join(' '),
+  };
+}
+
+export async function insertListing(
+  tx: Tx,
+  listing: Insertable<Tables['listings']>,
+): Promise<void> {
+  await tx.insertInto('listings').values(listing).execute();
+}
+
+export function findByDraft(
+  tx: Tx,
+  ownerId: string,
+  draftId: string,
+): Promise<{ id: string } | undefined> {
+  return tx
+    .selectFrom('listings')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('draftId', '=', draftId)
+    .executeTakeFirst();
+}
+
+export function lockListing(tx: Tx, id: string, viewerId: string): Promise<ListingRow | undefined> {
+  return tx
+    .selectFrom('listings')
+    .selectAll()
+    .where('id', '=', id)
+    .where(readableBy(viewerId))
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export async function updateListing(
+  tx: Tx,
+  id: string,
+  changes: Updateable<Tables['listings']>,
+): Promise<void> {
+  await tx.updateTable('listings').set(changes).where('id', '=', id).execute();
+}
+
+export const findListing = prepared(
+  (db, { id, viewerId }: Slots<{ id: string; viewerId: string | null }>) =>
+    db
+      .selectFrom('listings')
+      .innerJoin('users', 'users.id', 'listings.ownerId')
+      .select([
+        ...CARD_COLUMNS,
+        ...PERSON_COLUMNS,
+        'description',
+        'cargoType',
+        'photoIds',
+        'updatedAt',
+      ])
+      .where('listings.id', '=', id)
+      .where(readableBy(viewerId)),
+);
+
+export const findCounts = prepared((db) =>
+  db.selectFrom('categoryCounts').select(['categoryId', 'activeCount']),
+);
+
+export function findOwn(db: Db, ownerId: string, query: OwnListingsQuery): Promise<Page<CardRow>> {
+  const own = db.selectFrom('listings').select(CARD_COLUMNS).where('ownerId', '=', ownerId);
+  const { status } = query;
+  return newestFirst(
+    status ? own.where('status', '=', status) : own.where('status', '<>', 'deleted'),
+    'seq',
+    query,
+  );
+}

@@ -1,0 +1,40 @@
+import type { Identity } from '@qaris/contract';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { Db, Tx } from '../../core/db/database';
+import type { Tables } from '../../core/db/tables';
+
+export type UserRow = Selectable<Tables['users']>;
+
+export function findUser(db: Db, id: string): Promise<UserRow | undefined> {
+  return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function lockUser(tx: Tx, id: string): Promise<UserRow | undefined> {
+  return tx
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export function findByIdentity(db: Db, { kind, address }: Identity): Promise<UserRow | undefined> {
+  return db.selectFrom('users').selectAll().where(kind, '=', address).executeTakeFirst();
+}
+
+export function insertUser(tx: Tx, user: Insertable<Tables['users']>): Promise<UserRow> {
+  return tx.insertInto('users').values(user).returningAll().executeTakeFirstOrThrow();
+}
+
+export function updateUser(
+  tx: Tx,
+  id: string,
+  changes: Updateable<Tables['users']>,
+): Promise<UserRow | undefined> {
+  return tx
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+}

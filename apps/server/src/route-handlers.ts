@@ -1,0 +1,23 @@
+import type { Routes } from '@qaris/contract';
+import type { Handlers } from './core/http/handlers';
+import { Refusal } from './core/refusal';
+import { flowHandlers } from './flows/routes';
+import { listingHandlers } from './modules/listings/routes';
+import { mediaHandlers } from './modules/media/routes';
+import { userHandlers } from './modules/users/routes';
+import type { Services } from './services';
+
+export function routeHandlers(services: Services): Handlers<Routes> {
+  return {
+    async checkHealth() {
+      await services.db.pool.query('select 1').catch((error: unknown) => {
+        throw new Refusal('unavailable', {}, error);
+      });
+      return { status: 'ok' };
+    },
+    ...mediaHandlers(services.media),
+    ...userHandlers(services.users),
+    ...listingHandlers(services.listings, services.catalogue),
+    ...flowHandlers(services),
+  };
+}

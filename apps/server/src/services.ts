@@ -1,0 +1,50 @@
+import type { Clock } from './core/clock';
+import type { Database } from './core/db/database';
+import { Keyring } from './core/keyring';
+import { DailyQuotas } from './core/quotas';
+import type { Settings } from './core/settings';
+import { Codes } from './modules/auth/codes';
+import { CodeCourier } from './modules/auth/courier';
+import { Sessions } from './modules/auth/sessions';
+import { Catalogue } from './modules/listings/catalogue';
+import { Listings } from './modules/listings/service';
+import { MediaLinks } from './modules/media/links';
+import { Media } from './modules/media/service';
+import { Users } from './modules/users/service';
+import type { FileStore } from './outside/files/file-store';
+import type { Mail } from './outside/mail/mail';
+import type { Sms } from './outside/sms/sms';
+
+/** The world beyond the database. An entry point hands it in. */
+export interface Outside {
+  sms: Sms;
+  mail: Mail;
+  files: FileStore;
+  clock: Clock;
+}
+
+export type Services = ReturnType<typeof createServices>;
+
+/** Builds the modules from the lowest up. Each can use only those before it. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- It defines `Services`.
+export function createServices(
+  settings: Settings,
+  db: Database,
+  { sms, mail, files, clock }: Outside,
+) {
+  const keyring = new Keyring(settings.SECRET);
+  const quotas = new DailyQuotas(clock, keyring);
+  const links = new MediaLinks(settings.PUBLIC_URL, keyring, clock);
+  const media = new Media(db, files, clock, links);
+  const users = new Users(db, clock, media);
+  const codes = new Codes(
+    db,
+    clock,
+    keyring,
+    new CodeCourier(sms, mail, quotas, settings.SMS_DAILY_CODES),
+  );
+  const sessions = new Sessions(db, clock);
+  const catalogue = new Catalogue(db, links);
+  const listings = new Listings(db, clock, media, users);
+  return { db, quotas, media, users, codes, sessions, catalogue, listings };
+}
