@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY, later, riyadhDay } from '@qaris/market';
+import getPort from 'get-port';
+import { assembleDevApp } from '../../dev/server/dev-app';
+import { dropDatabase, ensureDatabase } from '../../dev/server/local-database';
+import { apiClient } from './api-client';
+import { fileForm, plainPhoto } from './photos';
+
+export const TRUCK = { categoryId: 'sale', title: 'شاحنة بحالة ممتازة', city: 'riyadh' };
+
+/** The real server on a database of its own, and the ways a test acts on it as people do. */
+export class Market {
+  #accounts = 0;
+
+  async open({ template, settings = {} } = {}) {
+    const port = await getPort();
+    this.database = `qaris_test_${randomUUID().replaceAll('-', '')}`;
+    this.url = `http://127.0.0.1:${port}`;
+    this.guest = apiClient(this.url);
+    this.environment = {
+      PORT: String(port),
+      PUBLIC_URL: this.url,
+      DATABASE_URL: await ensureDatabase(this.database, template),
+      FILES_FOLDER: await mkdtemp(path.join(tmpdir(), 'qaris-files-')),
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+      ...settings,
+    };
+    await this.start();
+    return this;
+  }
+
+  async start() {
+    this.app = await assembleDevApp(this.environment);
+    await this.app.listen();
+  }
+
+  async stop() {
+    const closing = this.app.close();
+    this.app.http.server.closeAllConnections();
+    await closing;
+  }
+
+  async close() {
+    await this.stop();
+    await dropDatabase(this.database);
+    await rm(this.environment.FILES_FOLDER, { recursive: true });
+  }
+
+  async sql(text, ...values) {
+    return (await this.app.services.db.pool.query(text, values)).rows;
+  }
+
+  passTime(milliseconds) {
+    this.app.clock.shift += milliseconds;
+  }
+
+  /** Keeps a test of a daily limit from straddling midnight in Riyadh. */
+  passTimeUntilMorning() {
+    const now = this.app.clock.now();
+    this.passTime(Date.parse(`${riyadhDay(later(now, DAY))}T08:00+03:00`) - Date.parse(now));
+  }
+
+  async jobsDone() {
+    while ((await this.sql('select from graphile_worker.jobs where run_at <= now()')).length > 0)
+      await sleep(20);
+  }
+
+  async runJob(name) {
+    await this.sql('select graphile_worker.add_job($1)', name);
+    await this.jobsDone();
+  }
+
+  async storedFiles() {
+    const entries = await readdir(this.environment.FILES_FOLDER, {
+      recursive: true,
+      withFileTypes: true,
+    });
+    return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
+  }
+
+  codeSentTo(address) {
+    return this.app.outbox.items.find(({ to }) => to === address)?.text.match(/\d{6}/)[0];
+  }
+
+  newPhone() {
+    return `+96655${String(++this.#accounts).padStart(7, '0')}`;
+  }
+
+  async signIn(identity = { phone: this.newPhone() }) {
+    await this.guest.requestCode({ body: identity });
+    const code = this.codeSentTo(identity.phone ?? identity.email);
+    const { accessToken, user } = await this.guest.verifyCode({ body: { ...identity, code } });
+    const api = apiClient(this.url, accessToken);
+    const upload = async (bytes?) =>
+      (await api.uploadPhoto({ body: fileForm(bytes ?? (await plainPhoto())) })).url;
+    const post = async (fields = {}) =>
+      api.publishListing({
+        body: { ...TRUCK, ...fields, photos: fields.photos ?? [await upload()] },
+      });
+    return { ...api, ...identity, id: user.id, token: accessToken, upload, post };
+  }
+
+  /** Someone signed in, with a finished profile. */
+  async member(profile = {}, identity?) {
+    const person = await this.signIn(identity);
+    await person.updateMe({
+      body: { displayName: 'أبو فهد', city: 'riyadh', acceptTerms: true, ...profile },
+    });
+    return person;
+  }
+}
