@@ -1,8 +1,10 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
+import type * as LanNetwork from 'lan-network';
 
-const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+const load = createRequire(import.meta.url);
+const EXPO_CLI = load.resolve('expo/bin/cli');
 
 const PROJECTS = { browser: '../browser', phone: '../../apps/mobile' };
 export type ExpoProject = keyof typeof PROJECTS;
@@ -11,8 +13,8 @@ export type ExpoProject = keyof typeof PROJECTS;
 export function runExpo(project: ExpoProject, args: string[], apiUrl: string): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: fileURLToPath(new URL(PROJECTS[project], import.meta.url)),
-    // The phone needs Expo's screen, for its QR code.
-    stdio: project === 'phone' ? 'inherit' : ['ignore', 'ignore', 'inherit'],
+    // A phone needs Expo's own screen, for its QR code.
+    stdio: args.includes('--lan') ? 'inherit' : ['ignore', 'ignore', 'inherit'],
     env: {
       ...process.env,
       EXPO_PUBLIC_API_URL: apiUrl,
@@ -22,4 +24,11 @@ export function runExpo(project: ExpoProject, args: string[], apiUrl: string): C
       ...(project === 'browser' && { EXPO_UNSTABLE_HEADLESS: '1' }),
     },
   });
+}
+
+/** This machine as a phone on the same network sees it, found the way that Expo finds it. */
+export async function lanAddress(): Promise<string> {
+  // The package has no entry for `import`.
+  const { lanNetwork } = load('lan-network') as typeof LanNetwork;
+  return (await lanNetwork()).address;
 }

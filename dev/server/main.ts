@@ -3,9 +3,8 @@ import { localMobile } from '@qaris/market';
 import { runProgram } from '@qaris/server/core/startup';
 import closeWithGrace from 'close-with-grace';
 import getPort from 'get-port';
-import { lanNetwork } from 'lan-network';
 import { assembleDevApp } from './dev-app';
-import { runExpo, type ExpoProject } from './expo';
+import { lanAddress, runExpo, type ExpoProject } from './expo';
 import { chosenDatabase, ensureDatabase } from './local-database';
 import { addSamples } from './samples';
 import { SAMPLE_ACCOUNTS } from './samples/accounts';
@@ -27,7 +26,7 @@ await runProgram(async () => {
 
   const app = await assembleDevApp(
     {
-      PUBLIC_URL: `http://${HOST === '0.0.0.0' ? (await lanNetwork()).address : HOST}:${PORT}`,
+      PUBLIC_URL: `http://${HOST === '0.0.0.0' ? await lanAddress() : HOST}:${PORT}`,
       FILES_FOLDER: `.data/${database}`,
       ...process.env,
       HOST,

@@ -47,7 +47,7 @@ const NEWEST_MODEL_YEAR = new Date().getFullYear() + 2;
 export const SPEC_FIELDS = {
   make: named('الماركة', 'Make', { kind: 'brand', maxLength: 40 }),
   model: named('الطراز', 'Model', { kind: 'text', maxLength: 40 }),
-  year: named('الموديل', 'Year', number('year', 1970, NEWEST_MODEL_YEAR)),
+  year: named('سنة الموديل', 'Year', number('year', 1970, NEWEST_MODEL_YEAR)),
   capacityTons: named('الحمولة', 'Capacity', number('tons', 0.1, 60, 2)),
   mileageKm: named('الممشى', 'Mileage', number('km', 0, 5_000_000)),
   unitTempMinC: named('أدنى حرارة', 'Lowest temperature', number('celsius', -70, 25)),

@@ -9,6 +9,8 @@ export * from './listing-types';
 export * from './listing-words';
 export * from './money';
 export * from './phone';
+export * from './policies/policy';
+export * from './policies/terms-of-use';
 export * from './search';
 export * from './terms';
 export * from './text';

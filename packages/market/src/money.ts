@@ -25,5 +25,10 @@ export function dailyRate(monthly: Money): Money {
 
 /** An asking price as people write it: "45,000", or "13.50" when it has halalas. */
 export function shortAmount(money: Money): string {
-  return groupThousands(money).replace(/\.00$/, '');
+  return groupThousands(typedAmount(money));
+}
+
+/** An amount as a form shows it for editing: "45000", or nothing. */
+export function typedAmount(money: Money | null | undefined): string {
+  return money?.replace(/\.00$/, '') ?? '';
 }

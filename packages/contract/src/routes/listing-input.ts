@@ -7,6 +7,9 @@ import {
   LISTING_TYPES,
   RATE_PERIODS,
   SPEC_FIELDS,
+  type Money,
+  type RatePeriod,
+  type SearchableListing,
   type SpecField,
   type SpecKey,
   type Specs,
@@ -72,7 +75,6 @@ const ListingFields = z.object({
   specs: SpecsInput.nullish(),
   cargoType: blankable(line(LISTING_LIMITS.cargoType.min, LISTING_LIMITS.cargoType.max)),
   route: blankable(line(LISTING_LIMITS.route.min, LISTING_LIMITS.route.max)),
-  photos: z.array(PhotoUrl).min(1).max(LISTING_LIMITS.photos),
 });
 
 function checkCategoryRules(
@@ -97,10 +99,21 @@ function checkCategoryRules(
 
 const HasCategory = ListingFields.pick({ categoryId: true });
 
-export const ListingInput = ListingFields.extend({ draftId: blankable(Id) })
-  // Run beside other fields' errors, so that a form marks everything at once.
-  .superRefine(checkCategoryRules, { when: ({ value }) => HasCategory.safeParse(value).success })
-  .transform((listing) => ({
+/** The rules run beside other fields' errors, so that a form marks everything at once. */
+const ONCE_CATEGORY_IS_KNOWN = {
+  when: ({ value }: z.core.ParsePayload) => HasCategory.safeParse(value).success,
+};
+
+/** Everything that the owner types or chooses, which is all but the photos. */
+export interface ListingDetails extends SearchableListing {
+  priceSar: Money | null;
+  ratePeriod: RatePeriod | null;
+}
+
+function withDefaults<Fields extends z.output<typeof ListingFields>>(
+  listing: Fields,
+): Omit<Fields, keyof ListingDetails> & ListingDetails {
+  return {
     ...listing,
     dealKind: dealKindOf(listing),
     type: listing.type ?? null,
@@ -110,9 +123,23 @@ export const ListingInput = ListingFields.extend({ draftId: blankable(Id) })
     specs: listing.specs ?? {},
     cargoType: listing.cargoType ?? null,
     route: listing.route ?? null,
-  }));
-export type ListingInput = z.output<typeof ListingInput>;
-export type TypedListing = z.input<typeof ListingInput>;
+  };
+}
 
-export const ListingChanges = ListingFields.partial();
+export const ListingDetails = ListingFields.superRefine(
+  checkCategoryRules,
+  ONCE_CATEGORY_IS_KNOWN,
+).transform(withDefaults);
+export type TypedDetails = z.input<typeof ListingDetails>;
+
+const WithPhotos = ListingFields.extend({
+  photos: z.array(PhotoUrl).min(1).max(LISTING_LIMITS.photos),
+});
+
+export const ListingInput = WithPhotos.extend({ draftId: blankable(Id) })
+  .superRefine(checkCategoryRules, ONCE_CATEGORY_IS_KNOWN)
+  .transform(withDefaults);
+export type ListingInput = z.output<typeof ListingInput>;
+
+export const ListingChanges = WithPhotos.partial();
 export type ListingChanges = z.output<typeof ListingChanges>;

@@ -1,7 +1,7 @@
-import { group, move, side, unlit, type Model } from '../drawing/model';
-import type { Shot } from '../drawing/shot';
-import { rect } from '../drawing/outlines';
 import { CAVITY } from '../drawing/colours';
+import { group, move, side, unlit, type Model } from '../drawing/model';
+import { rect } from '../drawing/outlines';
+import type { Shot } from '../drawing/shot';
 import { loop, mist } from '../drawing/solids';
 import { noseUnit, trailerUnit } from '../goods/cooling-units';
 import { closedBody, interior, openBody, openDoors } from './body';

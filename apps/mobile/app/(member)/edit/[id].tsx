@@ -1,0 +1,1 @@
+export { EditListingPage as default } from '@/pages/EditListingPage';

@@ -1,0 +1,1 @@
+export { ChangePhonePage as default } from '@/pages/ChangePhonePage';

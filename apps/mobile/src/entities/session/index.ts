@@ -1,0 +1,4 @@
+export * from './api/me';
+export * from './model/member';
+export * from './model/session';
+export * from './ui/ProfileFields';

@@ -1,0 +1,2 @@
+export * from './model/use-language-sync';
+export * from './ui/ProfileForm';

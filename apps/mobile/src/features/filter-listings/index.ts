@@ -1,0 +1,3 @@
+export * from './model/use-filters';
+export * from './ui/FilterBar';
+export * from './ui/KeywordBox';

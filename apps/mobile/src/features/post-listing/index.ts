@@ -1,0 +1,2 @@
+export * from './ui/ListingEditor';
+export * from './ui/PostButton';

@@ -1,0 +1,4 @@
+export * from './model/after-sign-in';
+export * from './ui/ChangePhone';
+export * from './ui/MembersOnly';
+export * from './ui/SignOutButton';

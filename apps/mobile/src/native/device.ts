@@ -1,0 +1,20 @@
+import Constants from 'expo-constants';
+import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
+import type { Device } from '@/shared/device';
+import { draftPhotos } from './draft-photos';
+import { NativePager } from './NativePager';
+
+export const nativeDevice: Device = {
+  platform: Platform.OS === 'ios' ? 'ios' : 'android',
+  version: Constants.expoConfig!.version!,
+  secureStore: {
+    get: SecureStore.getItemAsync,
+    set: SecureStore.setItemAsync,
+    remove: SecureStore.deleteItemAsync,
+  },
+  draftPhotos,
+  // React Native streams a part of this shape from disk. The server reads the real type itself.
+  filePart: (uri) => Promise.resolve({ uri, name: 'photo', type: 'image/jpeg' } as unknown as Blob),
+  Pager: NativePager,
+};

@@ -1,0 +1,39 @@
+import { createContext, use, type ComponentType, type ReactElement } from 'react';
+
+export interface SecureStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+/** A draft's own copies of its photos, which outlast the system's caches. */
+export interface DraftPhotoStore {
+  keep(name: string, uri: string): Promise<void>;
+  /** Asked anew on each launch, because the address of stored files can change. */
+  uriOf(name: string): Promise<string>;
+  discard(name: string): Promise<void>;
+}
+
+export interface PagerProps {
+  page: number;
+  direction: 'rtl' | 'ltr';
+  onPageChange: (page: number) => void;
+  children: ReactElement[];
+}
+
+/** What differs between a phone and anything else that runs the app. An entry point hands it in. */
+export interface Device {
+  platform: 'ios' | 'android';
+  version: string;
+  secureStore: SecureStore;
+  draftPhotos: DraftPhotoStore;
+  /** A local file, in the form that `FormData` takes here. */
+  filePart: (uri: string) => Promise<Blob>;
+  Pager: ComponentType<PagerProps>;
+}
+
+export const DeviceContext = createContext<Device | null>(null);
+
+export function useDevice(): Device {
+  return use(DeviceContext)!;
+}

@@ -1,0 +1,5 @@
+export * from './fields';
+export * from './number-fields';
+export * from './schema-form';
+export * from './use-ask-before-leaving';
+export * from './use-field';

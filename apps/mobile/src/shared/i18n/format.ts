@@ -1,0 +1,65 @@
+import {
+  cityById,
+  DAY,
+  groupThousands,
+  HOUR,
+  MINUTE,
+  riyadhWallClock,
+  shortAmount,
+  type Instant,
+  type Money,
+  type Unit,
+} from '@qaris/market';
+import { format } from 'date-fns/format';
+import { ar } from 'date-fns/locale/ar';
+import { enGB } from 'date-fns/locale/en-GB';
+import { t } from 'i18next';
+import { currentLanguage, nameOf } from './language';
+
+const DATE_LOCALES = { ar, en: enGB };
+
+/** Keeps "-18 °C" or a phone number in order inside Arabic text. */
+export function leftToRight(text: string): string {
+  return `\u202A${text}\u202C`;
+}
+
+/** Does the same for each temperature below zero in what a user wrote. */
+export function keepSignsInOrder(text: string): string {
+  return text.replace(
+    /(^|[\s(])([-−][\d٠-٩]{1,2}(?![\d٠-٩])(?: ?°C?)?)/g,
+    `$1${leftToRight('$2')}`,
+  );
+}
+
+export function cityName(id: string): string {
+  return nameOf(cityById(id));
+}
+
+export function sar(money: Money): string {
+  return t('unit.sar', { value: shortAmount(money) });
+}
+
+export function measure(value: number, unit: Unit): string {
+  return t(`unit.${unit}`, { value: unit === 'year' ? value : groupThousands(value) });
+}
+
+/** Gregorian, by Riyadh's clock, with a date-fns pattern. */
+export function formatMoment(instant: Instant, pattern: string): string {
+  return format(riyadhWallClock(instant), pattern, { locale: DATE_LOCALES[currentLanguage()] });
+}
+
+export function timeAgo(instant: Instant): string {
+  const age = Date.now() - Date.parse(instant);
+  if (age < MINUTE) return t('time.justNow');
+  if (age < HOUR) return t('time.minutesAgo', { count: Math.floor(age / MINUTE) });
+  if (age < DAY) return t('time.hoursAgo', { count: Math.floor(age / HOUR) });
+  if (age < 30 * DAY) return t('time.daysAgo', { count: Math.floor(age / DAY) });
+  return formatMoment(instant, 'd MMMM yyyy');
+}
+
+/** Joins short facts into one line, leaving out those that are missing. */
+export function factLine(...facts: (string | false | null | undefined)[]): string {
+  // The marks stop a number from joining the Latin or Arabic word beside it.
+  const mark = currentLanguage() === 'ar' ? '\u200F' : '\u200E';
+  return facts.filter(Boolean).join(`${mark} · `);
+}

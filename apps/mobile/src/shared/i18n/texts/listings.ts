@@ -1,0 +1,84 @@
+import type { CategoryId, DealKind, RatePeriod } from '@qaris/market';
+import type { Section } from './section';
+
+export const listing = {
+  title: { ar: 'الإعلان', en: 'Listing' },
+  openToOffers: { ar: 'على السوم', en: 'Open to offers' },
+  dailyRate: { ar: 'نحو {{price}} لليوم', en: 'About {{price}} a day' },
+  specs: { ar: 'المواصفات', en: 'Specifications' },
+  description: { ar: 'الوصف', en: 'Description' },
+  type: { ar: 'النوع', en: 'Type' },
+  cargoType: { ar: 'نوع الحمولة', en: 'Cargo type' },
+  route: { ar: 'خط السير', en: 'Route' },
+  yes: { ar: 'نعم', en: 'Yes' },
+  seller: { ar: 'المعلن', en: 'Seller' },
+  memberSince: { ar: 'عضو منذ {{date}}', en: 'Joined {{date}}' },
+  directDeal: {
+    ar: 'الاتفاق والدفع يتمّان مباشرة بين الطرفين خارج قارس. عاين قبل أن تدفع.',
+    en: 'The deal and the payment are arranged directly between you two, outside Qaris. Inspect before you pay.',
+  },
+  deleteQuestion: { ar: 'حذف الإعلان؟', en: 'Delete this listing?' },
+  deleteHint: { ar: 'يُحذف مع صوره ولا يمكن استرجاعه.', en: 'It goes for good, with its photos.' },
+  deleted: { ar: 'حُذف الإعلان', en: 'Listing deleted' },
+  hidden: { ar: 'مخفي', en: 'Hidden' },
+} as const satisfies Section;
+
+export const dealKind = {
+  sale: { ar: 'للبيع', en: 'For sale' },
+  rent: { ar: 'للإيجار', en: 'For rent' },
+  service: { ar: 'خدمة', en: 'Service' },
+} as const satisfies Section<DealKind>;
+
+export const closedAs = {
+  sale: { ar: 'تم البيع', en: 'Sold' },
+  rent: { ar: 'تم التأجير', en: 'Rented' },
+  service: { ar: 'تم الاتفاق', en: 'Deal done' },
+} as const satisfies Section<DealKind>;
+
+export const period = {
+  day: { ar: 'يومي', en: 'Daily' },
+  month: { ar: 'شهري', en: 'Monthly' },
+  trip: { ar: 'بالمشوار', en: 'Per trip' },
+} as const satisfies Section<RatePeriod>;
+
+export const perPeriod = {
+  day: { ar: 'لليوم', en: 'a day' },
+  month: { ar: 'للشهر', en: 'a month' },
+  trip: { ar: 'للمشوار', en: 'a trip' },
+} as const satisfies Section<RatePeriod>;
+
+export const categoryShort = {
+  sale: { ar: 'للبيع', en: 'Buy' },
+  rent: { ar: 'للإيجار', en: 'Rent' },
+  equipment: { ar: 'معدات', en: 'Equipment' },
+  parts: { ar: 'قطع غيار', en: 'Parts' },
+  workshop: { ar: 'ورش', en: 'Workshops' },
+  transport: { ar: 'نقل', en: 'Transport' },
+  other: { ar: 'أخرى', en: 'Other' },
+} as const satisfies Section<CategoryId>;
+
+export const categoryHint = {
+  sale: { ar: 'دينات ولوريات وتريلات مبرّدة', en: 'Reefer vans, lorries and trailers' },
+  rent: { ar: 'باليوم أو الشهر أو المشوار', en: 'By the day, month or trip' },
+  equipment: { ar: 'وحدات وصناديق وغرف تبريد', en: 'Units, boxes and cold rooms' },
+  parts: { ar: 'كمبروسرات ومراوح ولوحات', en: 'Compressors, fans and boards' },
+  workshop: { ar: 'صيانة تصلك في موقعك', en: 'Repairs that come to you' },
+  transport: { ar: 'خطوط وعقود نقل مبرّد', en: 'Regular routes and contracts' },
+  other: { ar: 'تخزين ومستلزمات وخدمات', en: 'Storage, supplies and services' },
+} as const satisfies Section<CategoryId>;
+
+export const myListings = {
+  title: { ar: 'إعلاناتي', en: 'My listings' },
+  active: { ar: 'النشطة', en: 'Active' },
+  closed: { ar: 'المغلقة', en: 'Closed' },
+  hidden: { ar: 'المخفية', en: 'Hidden' },
+  activeEmpty: { ar: 'ما عندك إعلانات نشطة', en: 'You have no active listings' },
+  activeHint: { ar: 'صوّر ما تعرضه وانشره في دقائق.', en: 'Take a few photos and post in minutes.' },
+  closedEmpty: { ar: 'لا صفقات مغلقة', en: 'No closed deals' },
+  closedHint: { ar: 'يظهر هنا ما بعته أو أجّرته.', en: 'What you sell or rent out appears here.' },
+  hiddenEmpty: { ar: 'لا إعلانات مخفية', en: 'Nothing is hidden' },
+  hiddenHint: {
+    ar: 'يظهر هنا ما يُخفى من إعلاناتك للمراجعة.',
+    en: 'A listing that is hidden for review appears here.',
+  },
+} as const satisfies Section;

@@ -1,0 +1,49 @@
+import type { Unit } from '@qaris/market';
+import type { Section } from './section';
+
+export const unit = {
+  sar: { ar: '{{value}} ر.س', en: '{{value}} SAR' },
+  tons: { ar: '{{value}} طن', en: '{{value}} t' },
+  km: { ar: '{{value}} كم', en: '{{value}} km' },
+  hours: { ar: '{{value}} ساعة', en: '{{value}} h' },
+  celsius: { ar: '\u202A{{value}} °C\u202C', en: '{{value}} °C' },
+  year: { ar: '{{value}}', en: '{{value}}' },
+  none: { ar: '{{value}}', en: '{{value}}' },
+} as const satisfies Section<Unit>;
+
+export const time = {
+  justNow: { ar: 'الآن', en: 'Just now' },
+  minutesAgo: {
+    ar: {
+      zero: 'الآن',
+      one: 'قبل دقيقة',
+      two: 'قبل دقيقتين',
+      few: 'قبل {{count}} دقائق',
+      many: 'قبل {{count}} دقيقة',
+      other: 'قبل {{count}} دقيقة',
+    },
+    en: { one: '1 min ago', other: '{{count}} min ago' },
+  },
+  hoursAgo: {
+    ar: {
+      zero: 'الآن',
+      one: 'قبل ساعة',
+      two: 'قبل ساعتين',
+      few: 'قبل {{count}} ساعات',
+      many: 'قبل {{count}} ساعة',
+      other: 'قبل {{count}} ساعة',
+    },
+    en: { one: '1 hour ago', other: '{{count}} hours ago' },
+  },
+  daysAgo: {
+    ar: {
+      zero: 'اليوم',
+      one: 'قبل يوم',
+      two: 'قبل يومين',
+      few: 'قبل {{count}} أيام',
+      many: 'قبل {{count}} يومًا',
+      other: 'قبل {{count}} يوم',
+    },
+    en: { one: '1 day ago', other: '{{count}} days ago' },
+  },
+} as const satisfies Section;

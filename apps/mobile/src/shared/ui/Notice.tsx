@@ -1,0 +1,40 @@
+import { radius, space, type ToneName } from '@qaris/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useColors } from '../theme';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  text: string;
+  tone?: ToneName;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Notice({ text, tone = 'neutral', icon, action }: Props): ReactNode {
+  const { tint, edge } = useColors()[tone];
+  const isAlert = tone === 'danger';
+  return (
+    <Row
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: tint, borderColor: edge }]}
+    >
+      <Icon
+        name={icon ?? (isAlert ? 'alert-circle-outline' : 'information-circle-outline')}
+        ink={tone}
+      />
+      <Text size="small" ink={tone} style={styles.text}>
+        {text}
+      </Text>
+      {action && <Button look="link" {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: space.md, borderRadius: radius.control, borderWidth: 1 },
+  text: { flex: 1, paddingVertical: space.sm + 2 },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../theme';
+import { Directed } from './layout';
+
+interface Props {
+  label: string;
+  place: 'center' | 'flex-end';
+  /** Without one, neither the backdrop nor the back button closes it. */
+  onClose?: () => void;
+  children: ReactNode;
+}
+
+/** What sheets and dialogs share: a modal over a dimmed screen, above the keyboard. */
+export function Overlay({ label, place, onClose, children }: Props): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={() => onClose?.()}
+    >
+      <Directed style={{ backgroundColor: useColors().scrim }}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{ flex: 1, justifyContent: place, paddingTop: top }}
+        >
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          {children}
+        </KeyboardAvoidingView>
+      </Directed>
+    </Modal>
+  );
+}

@@ -1,0 +1,45 @@
+import { typeScale, type FontWeight, type TypeStep } from '@qaris/tokens';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { keepSignsInOrder, useDirection } from '../i18n';
+import { FONT_FAMILIES, useInk, type Ink } from '../theme';
+
+interface Props extends TextProps {
+  size?: TypeStep;
+  weight?: FontWeight;
+  ink?: Ink;
+  isCentered?: boolean;
+  /** Written by a user, so it runs in its own direction whatever the app's language. */
+  isQuoted?: boolean;
+}
+
+export const LARGEST_TEXT_SCALE = 1.6;
+
+export function Text({
+  size = 'body',
+  weight,
+  ink = 'text',
+  isCentered,
+  isQuoted,
+  style,
+  children,
+  ...props
+}: Props): ReactNode {
+  const direction = useDirection();
+  const color = useInk(ink);
+  const { fontSize, lineHeight, weight: usualWeight } = typeScale[size];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      style={[
+        { fontSize, lineHeight, color, fontFamily: FONT_FAMILIES[weight ?? usualWeight] },
+        isQuoted ? { alignSelf: 'flex-start', maxWidth: '100%' } : { writingDirection: direction },
+        isCentered && { textAlign: 'center', alignSelf: 'center' },
+        style,
+      ]}
+      {...props}
+    >
+      {isQuoted && typeof children === 'string' ? keepSignsInOrder(children) : children}
+    </NativeText>
+  );
+}

@@ -1,0 +1,38 @@
+import { CATEGORIES, CATEGORY_IDS } from '@qaris/market';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { CategoryCircle } from '@/entities/listing';
+import { nameOf, useT } from '@/shared/i18n';
+import { ChipRow, Column, Icon, Text, Touchable, useFieldBox } from '@/shared/ui';
+
+/** What stands above the home feed. */
+export function Shortcuts(): ReactNode {
+  const t = useT();
+  return (
+    <Column gap="md">
+      <Touchable
+        aria-label={t('search.label')}
+        onPress={() => router.push('/search?start=words')}
+        style={useFieldBox(false)}
+      >
+        <Icon name="search" ink="textFaint" />
+        <Text ink="textFaint" numberOfLines={1} style={{ flex: 1 }}>
+          {t('search.placeholder')}
+        </Text>
+      </Touchable>
+      <ChipRow scrolls>
+        {CATEGORY_IDS.map((id) => (
+          <CategoryCircle
+            key={id}
+            id={id}
+            label={t(`categoryShort.${id}`)}
+            spokenLabel={nameOf(CATEGORIES[id])}
+          />
+        ))}
+      </ChipRow>
+      <Text role="heading" size="heading">
+        {t('home.latest')}
+      </Text>
+    </Column>
+  );
+}
