@@ -1,0 +1,4 @@
+import 'leaflet/dist/leaflet.css';
+import { send } from './bridge';
+
+send({ type: 'ready' });
