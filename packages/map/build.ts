@@ -3,7 +3,9 @@ import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
-import { type EmbeddedLayer, pageDocument } from './src/document';
+import type { FeatureCollection } from 'geojson';
+import { pageDocument, type EmbeddedLayer } from './src/document';
+import { sheetsOf } from './src/sheets';
 
 const ROOT = dirname(fileURLToPath(import.meta.url));
 const DATA = join(ROOT, 'data');
@@ -27,7 +29,8 @@ async function bundle(): Promise<{ script: string; style: string }> {
 }
 
 async function readLayer(file: string): Promise<EmbeddedLayer> {
-  return { name: basename(file, '.geojson'), json: await readFile(join(DATA, file), 'utf8') };
+  const data = JSON.parse(await readFile(join(DATA, file), 'utf8')) as FeatureCollection;
+  return { name: basename(file, '.geojson'), sheets: sheetsOf(data) };
 }
 
 /** An untouched file wakes no watcher, and the rename keeps a reader from seeing half a page. */

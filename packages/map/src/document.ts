@@ -1,3 +1,5 @@
+import type { Sheet } from './sheets';
+
 /** Everything is inline, so no address needs to be allowed. */
 const POLICY = [
   "default-src 'none'",
@@ -11,13 +13,23 @@ const POLICY = [
 
 export interface EmbeddedLayer {
   name: string;
-  json: string;
+  sheets: Sheet[];
 }
 
-/** The browser skips a JSON block, so a layer is parsed only when the page asks for it. */
-function dataBlock({ name, json }: EmbeddedLayer): string {
-  const escaped = json.replaceAll('<', '\\u003c');
-  return `<script type="application/json" id="layer-${name}">${escaped}</script>`;
+/** A name must not close its block, and a web view reads pure ASCII faster. */
+function escapeJson(json: string): string {
+  return json.replace(
+    /[<\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+/** One line for each sheet: its reach, a tab, and JSON that is parsed only when a view needs it. */
+function dataBlock({ name, sheets }: EmbeddedLayer): string {
+  const lines = sheets.map(
+    ({ reach, features }) => `${JSON.stringify(reach)}\t${escapeJson(JSON.stringify(features))}`,
+  );
+  return `<script type="text/plain" id="layer-${name}">${lines.join('\n')}</script>`;
 }
 
 export function pageDocument(script: string, style: string, layers: EmbeddedLayer[]): string {

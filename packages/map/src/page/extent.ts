@@ -5,4 +5,10 @@ export const BOX = latLngBounds([15.5, 34], [33, 56.5]);
 
 export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 15;
+
+/** The side of a tile in CSS pixels. */
 export const TILE_SIZE = 256;
+/** The side of a tile in the units of its features. */
+export const TILE_UNITS = 4096;
+/** How many units features run past a tile's edge, so that wide strokes meet. */
+export const TILE_BUFFER = 128;

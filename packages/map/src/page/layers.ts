@@ -1,9 +1,6 @@
-import type { GeoJSON } from 'geojson';
-import GeoJSONVT from 'geojson-vt';
-import { MAX_ZOOM } from './extent';
-
-/** The side of a tile in the units of its features. */
-export const TILE_UNITS = 4096;
+import { CRS, latLngBounds, point, type LatLngBounds } from 'leaflet';
+import { TILE_BUFFER, TILE_SIZE, TILE_UNITS } from './extent';
+import { indexesNear } from './sheet-index';
 
 export type Vertex = [x: number, y: number];
 export type RoadClass = 'motorway' | 'trunk' | 'primary' | 'secondary' | 'tertiary';
@@ -37,28 +34,17 @@ interface FeatureOf {
 
 type LayerName = keyof FeatureOf;
 
-const indexes = new Map<LayerName, GeoJSONVT>();
-
-/** Parsed on first use, so a view never waits for layers that it does not show. */
-function indexOf(name: LayerName): GeoJSONVT {
-  let index = indexes.get(name);
-  if (!index) {
-    const block = document.querySelector<HTMLScriptElement>(`#layer-${name}`)!;
-    const data = JSON.parse(block.text) as GeoJSON;
-    block.remove();
-    index = new GeoJSONVT(data, {
-      maxZoom: MAX_ZOOM,
-      indexMaxZoom: 0,
-      extent: TILE_UNITS,
-      buffer: 128,
-    });
-    indexes.set(name, index);
-  }
-  return index;
+function areaOf({ z, x, y }: Tile): LatLngBounds {
+  const corners = [point(x, y), point(x + 1, y + 1)].map((corner) =>
+    CRS.EPSG3857.pointToLatLng(corner.multiplyBy(TILE_SIZE), z),
+  );
+  return latLngBounds(corners).pad(TILE_BUFFER / TILE_UNITS);
 }
 
 export function featuresIn<Name extends LayerName>(name: Name, tile: Tile): FeatureOf[Name][] {
-  const features: unknown[] = indexOf(name).getTile(tile.z, tile.x, tile.y)?.features ?? [];
+  const features: unknown[] = indexesNear(name, areaOf(tile)).flatMap(
+    (index) => index.getTile(tile.z, tile.x, tile.y)?.features ?? [],
+  );
   return features as FeatureOf[Name][];
 }
 

@@ -1,5 +1,5 @@
 import type { Point } from '@qaris/market';
-import { bounds, type Bounds, DomUtil, Map as LeafletMap } from 'leaflet';
+import { bounds, DomUtil, Map as LeafletMap, type Bounds } from 'leaflet';
 import type { MapEvent, MapScene } from '../messages';
 import { Controls } from './controls';
 import { BOX, MAX_ZOOM, MIN_ZOOM } from './extent';

@@ -1,5 +1,5 @@
 import type { Point } from '@qaris/market';
-import { circle, divIcon, type LatLng, type Map as LeafletMap, marker, Util } from 'leaflet';
+import { circle, divIcon, marker, Util, type LatLng, type Map as LeafletMap } from 'leaflet';
 import type { MapScene } from '../messages';
 import { BOX } from './extent';
 import pinIcon from './icons/pin.svg';

@@ -1,4 +1,4 @@
-import { type ColorScheme, colorRoles, radius, shadow, size, space } from '@qaris/tokens';
+import { colorRoles, radius, shadow, size, space, type ColorScheme } from '@qaris/tokens';
 import { PALETTES } from './palette';
 
 /** Hands the tokens to the style sheets as custom properties. */

@@ -1,5 +1,5 @@
 import type { Language } from '@qaris/market';
-import { type Bounds, divIcon, type Map as LeafletMap, marker, type Marker } from 'leaflet';
+import { divIcon, marker, type Bounds, type Map as LeafletMap, type Marker } from 'leaflet';
 import { candidatesIn } from './candidates';
 import { labelElement } from './element';
 import type { Label } from './label';

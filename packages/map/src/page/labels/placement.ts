@@ -1,4 +1,4 @@
-import { bounds, type Bounds, point, type Point } from 'leaflet';
+import { bounds, point, type Bounds, type Point } from 'leaflet';
 import type { Label } from './label';
 
 const MARGIN = 3;

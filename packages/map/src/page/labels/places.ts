@@ -1,8 +1,8 @@
-import { CITIES, type Language, nameIn } from '@qaris/market';
+import { CITIES, nameIn, type Language } from '@qaris/market';
 import { CRS, point, type Point } from 'leaflet';
 import { featuresIn, type PlaceClass } from '../layers';
 import { WORDS } from '../words';
-import { type Label, sizeOfText, type TextKind } from './label';
+import { sizeOfText, type Label, type TextKind } from './label';
 import { sourceTiles, type View } from './view';
 
 /** How many of the largest cities each wide view shows, and how many of them in larger type. */

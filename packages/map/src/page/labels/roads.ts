@@ -1,6 +1,6 @@
 import { bounds, type Point } from 'leaflet';
-import { type Road, type RoadClass, roadsIn } from '../layers';
-import { type Label, sizeOfText } from './label';
+import { roadsIn, type Road, type RoadClass } from '../layers';
+import { sizeOfText, type Label } from './label';
 import { stepsAlong, straightStretches } from './stretches';
 import { sourceTiles, type View } from './view';
 

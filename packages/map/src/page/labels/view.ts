@@ -1,6 +1,6 @@
-import { type Bounds, point, type Point } from 'leaflet';
-import { TILE_SIZE } from '../extent';
-import { type Tile, TILE_UNITS, type Vertex } from '../layers';
+import { point, type Bounds, type Point } from 'leaflet';
+import { TILE_SIZE, TILE_UNITS } from '../extent';
+import { type Tile, type Vertex } from '../layers';
 
 /** The part of the world to label, in pixels at `zoom`. */
 export interface View {

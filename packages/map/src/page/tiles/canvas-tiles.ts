@@ -1,4 +1,4 @@
-import { type Coords, GridLayer } from 'leaflet';
+import { GridLayer, type Coords } from 'leaflet';
 import { BOX, TILE_SIZE } from '../extent';
 import type { Palette } from '../palette';
 import { paintGround } from './ground';

@@ -2,7 +2,7 @@ import { CRS, point } from 'leaflet';
 import { BOX, TILE_SIZE } from '../extent';
 import { featuresIn, type Tile } from '../layers';
 import type { Palette } from '../palette';
-import { fill, fillTile, pathOf, type Pen, stroke } from './pen';
+import { fill, fillTile, pathOf, stroke, type Pen } from './pen';
 
 const URBAN_FROM_ZOOM = 8;
 const REGION_LINES_TO_ZOOM = 7;

@@ -1,5 +1,5 @@
-import { TILE_SIZE } from '../extent';
-import { type Shape, TILE_UNITS } from '../layers';
+import { TILE_SIZE, TILE_UNITS } from '../extent';
+import type { Shape } from '../layers';
 
 /** A tile's canvas, scaled to CSS pixels. */
 export type Pen = CanvasRenderingContext2D;

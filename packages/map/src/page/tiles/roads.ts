@@ -1,6 +1,6 @@
-import { type RoadClass, roadsIn, type Tile } from '../layers';
+import { roadsIn, type RoadClass, type Tile } from '../layers';
 import type { Palette } from '../palette';
-import { pathOf, type Pen, stroke } from './pen';
+import { pathOf, stroke, type Pen } from './pen';
 
 /** From the bottom up. `widths` has one entry for each zoom, starting at `fromZoom`. */
 const ROADS: { roadClass: RoadClass; fromZoom: number; widths: number[] }[] = [
