@@ -31,6 +31,7 @@ export class MapView {
   private readonly controls = new Controls(this.map, () => this.send({ type: 'attribution' }));
   private readonly pin = new Pin(this.map, (point) => this.setPin(point));
   private readonly tiles: CanvasTiles;
+  private isZooming = false;
 
   constructor(
     private scene: MapScene,
@@ -38,11 +39,18 @@ export class MapView {
   ) {
     this.map.setView(scene.centre, scene.zoom);
     this.tiles = new CanvasTiles(PALETTES[scene.scheme]).addTo(this.map);
+    this.map.on('zoomstart', () => (this.isZooming = true));
+    this.map.on('zoomend', () => (this.isZooming = false));
     this.map.on('moveend', () => this.drawLabels());
     this.draw();
   }
 
   update(scene: MapScene): void {
+    // Leaflet ignores a new view while it zooms.
+    if (this.isZooming) {
+      this.map.once('moveend', () => this.update(scene));
+      return;
+    }
     const last = this.scene;
     this.scene = scene;
     if (scene.zoom !== last.zoom || !isSamePoint(scene.centre, last.centre)) {

@@ -31,7 +31,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     },
   },
   dark: {
-    sea: '#0A2A44',
+    sea: '#143A5A',
     land: '#1B2435',
     abroad: '#101724',
     urban: '#222D41',

@@ -1,5 +1,13 @@
 import type { Point } from '@qaris/market';
-import { circle, divIcon, marker, Util, type LatLng, type Map as LeafletMap } from 'leaflet';
+import {
+  circle,
+  divIcon,
+  DomEvent,
+  marker,
+  Util,
+  type LatLng,
+  type Map as LeafletMap,
+} from 'leaflet';
 import type { MapScene } from '../messages';
 import { BOX } from './extent';
 import pinIcon from './icons/pin.svg';
@@ -47,6 +55,8 @@ export class Pin {
     map.on('click', ({ latlng }) => {
       if (this.isEditable && BOX.contains(latlng)) onSet(pointInBox(latlng));
     });
+    // Unheard, a tap on the pin would reach the map and move the pin up to the finger.
+    this.marker.on('click', DomEvent.stopPropagation);
     this.marker.on('dragend', () => onSet(pointInBox(this.marker.getLatLng())));
   }
 

@@ -1,4 +1,4 @@
-import { GridLayer, type Coords } from 'leaflet';
+import { GridLayer, type Coords, type LeafletEventHandlerFn } from 'leaflet';
 import { BOX, TILE_SIZE } from '../extent';
 import type { Palette } from '../palette';
 import { paintGround } from './ground';
@@ -18,6 +18,12 @@ export class CanvasTiles extends GridLayer {
     this.on('tileunload', ({ tile }) => {
       tile.width = 0;
     });
+  }
+
+  /** Leaflet would keep the stretched tiles after a pinch that ends on a whole zoom. */
+  override getEvents(): Record<string, LeafletEventHandlerFn> {
+    const events = super.getEvents!();
+    return { ...events, zoomend: events.viewreset! };
   }
 
   setPalette(palette: Palette): void {
