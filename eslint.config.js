@@ -1,15 +1,18 @@
 import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
-import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 /** Each list runs from low to high. A folder imports only from the rows before its own. */
 const LAYERS = {
   '.': [['packages'], ['apps'], ['dev'], ['test', 'bench']],
-  packages: [['market', 'tokens'], ['contract']],
+  packages: [
+    ['market', 'tokens'],
+    ['contract', 'map'],
+  ],
   apps: [['mobile', 'server']],
   'apps/mobile/src': [
     ['shared'],
@@ -20,7 +23,12 @@ const LAYERS = {
     ['root', 'native'],
   ],
   'apps/server/src': [['core'], ['outside'], ['modules'], ['flows']],
-  'apps/server/src/modules': [['visibility', 'media'], ['users'], ['auth', 'listings']],
+  'apps/server/src/modules': [
+    ['visibility', 'media'],
+    ['users', 'notifications'],
+    ['auth', 'listings'],
+    ['chat', 'following'],
+  ],
 };
 
 const zones = Object.entries(LAYERS).flatMap(([base, rows]) =>
@@ -63,6 +71,7 @@ export default defineConfig(
           groups: ['builtin', ['external', 'internal', 'unknown'], 'parent', 'sibling'],
           pathGroups: [{ pattern: '@/**', group: 'parent', position: 'before' }],
           pathGroupsExcludedImportTypes: [],
+          named: { enabled: true, types: 'types-last' },
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

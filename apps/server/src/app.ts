@@ -7,9 +7,12 @@ import { serveRoutes } from './core/http/serve-routes';
 import { createHttpServer } from './core/http/server';
 import { runJobs } from './core/jobs';
 import { createLog } from './core/log';
+import { Realtime } from './core/realtime/realtime';
+import { serveEvents } from './core/realtime/serve-events';
 import type { Settings } from './core/settings';
 import { reasonOf, SetupError } from './core/startup';
 import { jobHandlers } from './job-handlers';
+import { chatEvents } from './modules/chat/routes';
 import { servePhotos } from './modules/media/routes';
 import { routeHandlers } from './route-handlers';
 import { createServices, type Outside, type Services } from './services';
@@ -28,11 +31,13 @@ export async function assembleApp(settings: Settings, outside: Outside): Promise
   await migrate(db);
 
   const http = await createHttpServer(settings, log);
-  const services = createServices(settings, db, outside);
+  const realtime = new Realtime(http.server, db, log);
+  const services = createServices(settings, db, realtime, outside);
   const authenticate: Authenticate = (token) => services.sessions.authenticate(token);
   const openApi = JSON.stringify(openApiDocument(settings.PUBLIC_URL));
 
   serveRoutes(http, routeHandlers(services), authenticate);
+  serveEvents(realtime, chatEvents(services.chat), authenticate, log);
   servePhotos(http, services.media);
   http.get('/openapi.json', (_, reply) => reply.type('application/json').send(openApi));
   const jobs = await runJobs(db, jobHandlers(services), log);
@@ -46,7 +51,7 @@ export async function assembleApp(settings: Settings, outside: Outside): Promise
       });
     },
     async close() {
-      await http.close();
+      await Promise.all([http.close(), realtime.io.close()]);
       await jobs.stop();
       await db.pool.end();
     },

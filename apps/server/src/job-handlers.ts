@@ -4,7 +4,9 @@ import type { Services } from './services';
 export function jobHandlers(services: Services): JobHandlers {
   return {
     deleteFiles: ({ uploadIds }) => services.media.deleteFiles(uploadIds),
+    tellFollowers: ({ listingId, ownerId }) => services.follows.tellFollowers(listingId, ownerId),
     async tidyUp() {
+      await services.notifications.forgetOld();
       await services.media.discardNeverAttached();
       await services.codes.forgetExpired();
       await services.sessions.forgetExpired();

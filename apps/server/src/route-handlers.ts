@@ -2,8 +2,11 @@ import type { Routes } from '@qaris/contract';
 import type { Handlers } from './core/http/handlers';
 import { Refusal } from './core/refusal';
 import { flowHandlers } from './flows/routes';
+import { chatHandlers } from './modules/chat/routes';
+import { followingHandlers } from './modules/following/routes';
 import { listingHandlers } from './modules/listings/routes';
 import { mediaHandlers } from './modules/media/routes';
+import { notificationHandlers } from './modules/notifications/routes';
 import { userHandlers } from './modules/users/routes';
 import type { Services } from './services';
 
@@ -18,6 +21,9 @@ export function routeHandlers(services: Services): Handlers<Routes> {
     ...mediaHandlers(services.media),
     ...userHandlers(services.users),
     ...listingHandlers(services.listings, services.catalogue),
+    ...notificationHandlers(services.notifications),
+    ...chatHandlers(services.chat, services.inbox),
+    ...followingHandlers(services.favorites, services.follows),
     ...flowHandlers(services),
   };
 }

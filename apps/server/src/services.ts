@@ -2,14 +2,21 @@ import type { Clock } from './core/clock';
 import type { Database } from './core/db/database';
 import { Keyring } from './core/keyring';
 import { DailyQuotas } from './core/quotas';
+import type { Realtime } from './core/realtime/realtime';
 import type { Settings } from './core/settings';
 import { Codes } from './modules/auth/codes';
 import { CodeCourier } from './modules/auth/courier';
 import { Sessions } from './modules/auth/sessions';
+import { Inbox } from './modules/chat/inbox';
+import { Chat } from './modules/chat/service';
+import { Favorites } from './modules/following/favorites';
+import { Follows } from './modules/following/follows';
 import { Catalogue } from './modules/listings/catalogue';
 import { Listings } from './modules/listings/service';
 import { MediaLinks } from './modules/media/links';
 import { Media } from './modules/media/service';
+import { Notifications } from './modules/notifications/service';
+import { Blocks } from './modules/users/blocks';
 import { Users } from './modules/users/service';
 import type { FileStore } from './outside/files/file-store';
 import type { Mail } from './outside/mail/mail';
@@ -30,6 +37,7 @@ export type Services = ReturnType<typeof createServices>;
 export function createServices(
   settings: Settings,
   db: Database,
+  realtime: Realtime,
   { sms, mail, files, clock }: Outside,
 ) {
   const keyring = new Keyring(settings.SECRET);
@@ -37,14 +45,36 @@ export function createServices(
   const links = new MediaLinks(settings.PUBLIC_URL, keyring, clock);
   const media = new Media(db, files, clock, links);
   const users = new Users(db, clock, media);
+  const blocks = new Blocks(db, clock, links, realtime);
+  const notifications = new Notifications(db, clock, realtime);
   const codes = new Codes(
     db,
     clock,
     keyring,
     new CodeCourier(sms, mail, quotas, settings.SMS_DAILY_CODES),
   );
-  const sessions = new Sessions(db, clock);
+  const sessions = new Sessions(db, clock, realtime);
   const catalogue = new Catalogue(db, links);
   const listings = new Listings(db, clock, media, users);
-  return { db, quotas, media, users, codes, sessions, catalogue, listings };
+  const inbox = new Inbox(db, clock, links, catalogue);
+  const chat = new Chat(db, clock, realtime, media, notifications);
+  const favorites = new Favorites(db, clock, catalogue);
+  const follows = new Follows(db, clock, links, users, notifications);
+  return {
+    db,
+    realtime,
+    quotas,
+    media,
+    users,
+    blocks,
+    notifications,
+    codes,
+    sessions,
+    catalogue,
+    listings,
+    inbox,
+    chat,
+    favorites,
+    follows,
+  };
 }

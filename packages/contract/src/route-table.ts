@@ -1,6 +1,10 @@
 import { authRoutes } from './routes/auth';
+import { blockRoutes } from './routes/blocks';
+import { chatRoutes } from './routes/chat';
+import { followingRoutes } from './routes/following';
 import { listingRoutes } from './routes/listings';
 import { mediaRoutes } from './routes/media';
+import { notificationRoutes } from './routes/notifications';
 import { serviceRoutes } from './routes/service';
 import { userRoutes } from './routes/users';
 
@@ -11,6 +15,10 @@ export const ROUTES = {
   ...userRoutes,
   ...mediaRoutes,
   ...listingRoutes,
+  ...notificationRoutes,
+  ...chatRoutes,
+  ...followingRoutes,
+  ...blockRoutes,
 };
 
 export type Routes = typeof ROUTES;

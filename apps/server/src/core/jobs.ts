@@ -12,6 +12,7 @@ import type { Database, Tx } from './db/database';
 /** Work that follows a change, by name. A job may run twice, so each is safe to repeat. */
 interface JobPayloads {
   deleteFiles: { uploadIds: string[] };
+  tellFollowers: { listingId: string; ownerId: string };
   tidyUp: object;
 }
 

@@ -1,13 +1,14 @@
-import type { authRoutes, Routes } from '@qaris/contract';
+import type { authRoutes, blockRoutes, Routes } from '@qaris/contract';
 import type { Handlers } from '../core/http/handlers';
 import type { Services } from '../services';
+import { block } from './block';
 import { changePhone, requestPhoneCode } from './change-phone';
 import { deleteListing } from './delete-listing';
 import { signIn } from './sign-in';
 
 export function flowHandlers(
   services: Services,
-): Handlers<typeof authRoutes & Pick<Routes, 'deleteListing'>> {
+): Handlers<typeof authRoutes & typeof blockRoutes & Pick<Routes, 'deleteListing'>> {
   return {
     requestCode: ({ body: { identity, language }, ip }) =>
       services.codes.send({ identity, purpose: 'sign-in' }, language, ip),
@@ -15,6 +16,9 @@ export function flowHandlers(
     signOut: ({ viewer }) => services.sessions.close(viewer),
     requestPhoneCode: ({ viewer, body, ip }) => requestPhoneCode(services, viewer, body.phone, ip),
     changePhone: ({ viewer, body }) => changePhone(services, viewer, body.phone, body.code),
+    listBlocks: ({ viewer, query }) => services.blocks.list(viewer.id, query),
+    block: ({ viewer, userId }) => block(services, viewer.id, userId),
+    unblock: ({ viewer, userId }) => services.blocks.remove(viewer.id, userId),
     deleteListing: ({ viewer, id }) => deleteListing(services, viewer.id, id),
   };
 }

@@ -58,4 +58,11 @@ export const userRoutes = {
     body: ProfileChanges,
     output: User,
   },
+  getPerson: {
+    method: 'GET',
+    path: '/users/:id',
+    access: 'anyone',
+    summary: "A seller's public profile",
+    output: Person,
+  },
 } as const satisfies RouteTable;

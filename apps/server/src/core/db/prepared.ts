@@ -1,11 +1,11 @@
 import { hash } from 'node:crypto';
 import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
-import type { Database, Db } from './database';
+import { Database, type Db } from './database';
 
 /** Stands for each input while a query is built, before any value is known. */
 export type Slots<Input> = { [Key in keyof Input]-?: RawBuilder<NonNullable<Input[Key]>> };
 
-export type Statement<Input, Row> = (db: Database, input: Input) => Promise<Row[]>;
+export type Statement<Input, Row> = (db: Db, input: Input) => Promise<Row[]>;
 
 class Slot<Input> {
   constructor(readonly key: keyof Input) {}
@@ -16,7 +16,7 @@ class Slot<Input> {
  * The SQL is built once. PostgreSQL keeps its plan too, unless the best plan depends on the values.
  */
 export function prepared<Input, Row>(
-  build: (db: Db, slots: Slots<Input>) => Compilable<Row>,
+  build: (db: Db, slots: Slots<Input>) => Compilable<Row> | RawBuilder<Row>,
   { planEachTime = false } = {},
 ): Statement<Input, Row> {
   const slots = new Proxy({} as Slots<Input>, {
@@ -27,20 +27,25 @@ export function prepared<Input, Row>(
   let columns: string[] | undefined;
 
   return async (db, input) => {
-    query ??= build(db, slots).compile();
+    query ??= build(db, slots).compile(db);
+    const values = query.parameters.map((value) =>
+      value instanceof Slot ? input[(value as Slot<Input>).key] : value,
+    );
+    // A transaction keeps its connection to itself, so the SQL goes through it unnamed.
+    if (!(db instanceof Database))
+      return (await db.executeQuery<Row>({ ...query, parameters: values })).rows;
+
     if (!planEachTime) name ??= hash('sha1', query.sql);
     const { rows, fields } = await db.pool.query<unknown[]>({
       name,
       text: query.sql,
-      values: query.parameters.map((value) =>
-        value instanceof Slot ? input[(value as Slot<Input>).key] : value,
-      ),
+      values,
       rowMode: 'array',
     });
     const names = (columns ??= fields.map((field) => camelCase(field.name)));
-    return rows.map((values) => {
+    return rows.map((cells) => {
       const row: Record<string, unknown> = {};
-      names.forEach((column, index) => (row[column] = values[index]));
+      names.forEach((column, index) => (row[column] = cells[index]));
       return row as Row;
     });
   };

@@ -1,4 +1,4 @@
-import type { User } from '@qaris/contract';
+import type { NotificationType, User } from '@qaris/contract';
 import type {
   CategoryId,
   DealKind,
@@ -72,6 +72,54 @@ export interface Tables {
     photoIds: string[];
     words: string;
     description: string;
+  };
+  conversations: {
+    id: Generated<string>;
+    listingId: string | null;
+    visitorId: string | null;
+    lastSeq: Generated<number>;
+    lastMessageAt: Instant;
+  };
+  conversationMembers: {
+    conversationId: string;
+    userId: string;
+    inboxSeq: BigInteger | null;
+    readSeq: Generated<number>;
+    receivedSeq: Generated<number>;
+  };
+  messages: {
+    id: string;
+    conversationId: string;
+    seq: number;
+    senderId: string;
+    clientId: string;
+    text: string | null;
+    imageId: string | null;
+    isHidden: Generated<boolean>;
+    createdAt: Instant;
+  };
+  notifications: {
+    userId: string;
+    seq: Generated<BigInteger>;
+    id: string;
+    type: NotificationType;
+    refId: string;
+    actorId: string | null;
+    listingId: string | null;
+    read: Generated<boolean>;
+    createdAt: Instant;
+  };
+  favorites: {
+    userId: string;
+    listingId: string;
+    seq: GeneratedAlways<BigInteger>;
+    createdAt: Instant;
+  };
+  follows: {
+    followerId: string;
+    sellerId: string;
+    seq: GeneratedAlways<BigInteger>;
+    createdAt: Instant;
   };
   categoryCounts: { categoryId: CategoryId; activeCount: number };
 }

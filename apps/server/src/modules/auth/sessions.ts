@@ -4,6 +4,7 @@ import type { Viewer } from '../../core/access';
 import type { Clock } from '../../core/clock';
 import type { Database, Db } from '../../core/db/database';
 import { prepared, type Slots } from '../../core/db/prepared';
+import type { Realtime } from '../../core/realtime/realtime';
 import { Refusal } from '../../core/refusal';
 
 const IDLE_LIFETIME = 60 * DAY;
@@ -31,6 +32,7 @@ export class Sessions {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly realtime: Realtime,
   ) {}
 
   async open(db: Db, userId: string): Promise<string> {
@@ -62,6 +64,7 @@ export class Sessions {
 
   async close({ tokenHash }: Viewer): Promise<void> {
     await this.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    this.realtime.dropSession(tokenHash);
   }
 
   async forgetExpired(): Promise<void> {

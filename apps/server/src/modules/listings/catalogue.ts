@@ -47,6 +47,15 @@ export class Catalogue {
     );
   }
 
+  /** Those that the viewer cannot open are missing from the result. */
+  async cardsById(
+    viewerId: string,
+    ids: (string | null)[],
+  ): Promise<Map<string | null, ListingCard>> {
+    const rows = await repository.findCards(this.db, { ids, viewerId });
+    return new Map(rows.map((row) => [row.id, toCard(row, this.links)]));
+  }
+
   async get(viewerId: string | null, id: string): Promise<Listing> {
     const row = found((await repository.findListing(this.db, { id, viewerId }))[0]);
     return {

@@ -1,6 +1,6 @@
 import type { ListingInput, OwnListingsQuery, Page } from '@qaris/contract';
 import { listingWords, makeKey } from '@qaris/market';
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Db, Tx } from '../../core/db/database';
 import { newestFirst } from '../../core/db/paging';
 import { prepared, type Slots } from '../../core/db/prepared';
@@ -94,3 +94,12 @@ export function findOwn(db: Db, ownerId: string, query: OwnListingsQuery): Promi
     query,
   );
 }
+
+export const findCards = prepared(
+  (db, { ids, viewerId }: Slots<{ ids: (string | null)[]; viewerId: string }>) =>
+    db
+      .selectFrom('listings')
+      .select(CARD_COLUMNS)
+      .where(sql<boolean>`id = any(${ids})`)
+      .where(readableBy(viewerId)),
+);

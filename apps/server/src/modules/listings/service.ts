@@ -3,6 +3,7 @@ import { ListingInput, type ListingChanges } from '@qaris/contract';
 import { canChangeStatus, fitToCategory, type ListingAction } from '@qaris/market';
 import type { Clock } from '../../core/clock';
 import type { Database, Tx } from '../../core/db/database';
+import { queueJob } from '../../core/jobs';
 import { found, parseInput, Refusal } from '../../core/refusal';
 import type { Media } from '../media/service';
 import type { Users } from '../users/service';
@@ -40,6 +41,7 @@ export class Listings {
         createdAt: now,
         updatedAt: now,
       });
+      await queueJob(tx, 'tellFollowers', { listingId: id, ownerId });
       return id;
     });
   }

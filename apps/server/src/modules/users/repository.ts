@@ -2,11 +2,26 @@ import type { Identity } from '@qaris/contract';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Db, Tx } from '../../core/db/database';
 import type { Tables } from '../../core/db/tables';
+import { personVisibleTo } from '../visibility/conditions';
+import { PERSON_COLUMNS, type PersonRow } from './person';
 
 export type UserRow = Selectable<Tables['users']>;
 
 export function findUser(db: Db, id: string): Promise<UserRow | undefined> {
   return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function findPerson(
+  db: Db,
+  viewerId: string | null,
+  id: string,
+): Promise<PersonRow | undefined> {
+  return db
+    .selectFrom('users')
+    .select(PERSON_COLUMNS)
+    .where('id', '=', id)
+    .where(personVisibleTo(viewerId))
+    .executeTakeFirst();
 }
 
 export function lockUser(tx: Tx, id: string): Promise<UserRow | undefined> {

@@ -1,11 +1,11 @@
-import type { Identity, ProfileChanges, User } from '@qaris/contract';
+import type { Identity, Person, ProfileChanges, User } from '@qaris/contract';
 import type { Language } from '@qaris/market';
 import { checkAccess } from '../../core/access';
 import type { Clock } from '../../core/clock';
 import { violates, type Database, type Db, type Tx } from '../../core/db/database';
 import { found, Refusal } from '../../core/refusal';
 import type { Media } from '../media/service';
-import { avatarUrl } from './person';
+import { avatarUrl, toPerson } from './person';
 import * as repository from './repository';
 
 export class Users {
@@ -17,6 +17,10 @@ export class Users {
 
   async get(id: string): Promise<User> {
     return this.toUser(found(await repository.findUser(this.db, id)));
+  }
+
+  async person(viewerId: string | null, id: string): Promise<Person> {
+    return toPerson(found(await repository.findPerson(this.db, viewerId, id)), this.media.links);
   }
 
   async find(db: Db, identity: Identity): Promise<User | undefined> {

@@ -28,3 +28,8 @@ export function readableBy(viewerId: ViewerId): RawBuilder<boolean> {
       and ${noBlockBetween(viewerId, 'listings.ownerId')}
   end)`;
 }
+
+/** The user's page, requests and offers can be seen. */
+export function personVisibleTo(viewerId: ViewerId): RawBuilder<boolean> {
+  return sql`(users.id = ${viewerId} or users.status = 'active' and ${noBlockBetween(viewerId, 'users.id')})`;
+}

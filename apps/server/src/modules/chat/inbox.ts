@@ -1,0 +1,71 @@
+import type { Conversation, Page, PageQuery } from '@qaris/contract';
+import type { Clock } from '../../core/clock';
+import type { Database, Tx } from '../../core/db/database';
+import { found, Refusal } from '../../core/refusal';
+import type { Catalogue } from '../listings/catalogue';
+import type { MediaLinks } from '../media/links';
+import { toPerson, type PersonRow } from '../users/person';
+import { toMessage } from './messages';
+import * as repository from './repository';
+
+/** A user's conversations. */
+export class Inbox {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly links: MediaLinks,
+    private readonly catalogue: Catalogue,
+  ) {}
+
+  async list(userId: string, paging: PageQuery): Promise<Page<Conversation>> {
+    const { items, nextCursor } = await repository.findInbox(this.db, userId, paging);
+    return { items: await this.complete(userId, items), nextCursor };
+  }
+
+  async get(userId: string, id: string): Promise<Conversation> {
+    const row = found(await repository.findConversation(this.db, userId, id));
+    return (await this.complete(userId, [row]))[0]!;
+  }
+
+  async openAboutListing(userId: string, listingId: string): Promise<Conversation> {
+    const { ownerId, status } = await this.catalogue.get(userId, listingId);
+    if (ownerId === userId) throw new Refusal('own_content');
+    const existing = await repository.findAbout(this.db, { listingId }, userId);
+    if (!existing && status !== 'active') throw new Refusal('listing_closed');
+    return this.get(
+      userId,
+      existing?.id ??
+        (await this.db.transact((tx) => this.open(tx, { listingId }, ownerId, userId))),
+    );
+  }
+
+  open(tx: Tx, subject: repository.Subject, ownerId: string, visitorId: string): Promise<string> {
+    return repository.ensureConversation(tx, subject, ownerId, visitorId, this.clock.now());
+  }
+
+  private async complete(
+    userId: string,
+    rows: repository.ConversationRow[],
+  ): Promise<Conversation[]> {
+    const [listings, lastMessages] = await Promise.all([
+      this.catalogue.cardsById(
+        userId,
+        rows.map(({ listingId }) => listingId),
+      ),
+      repository.findLastMessages(
+        this.db,
+        rows.map(({ id }) => id),
+      ),
+    ]);
+    return rows.map((row) => {
+      const last = lastMessages.find(({ conversationId }) => conversationId === row.id);
+      return {
+        ...row,
+        memberIds: row.personId ? [userId, row.personId] : [userId],
+        other: row.personId ? toPerson(row as PersonRow, this.links) : null,
+        listing: listings.get(row.listingId) ?? null,
+        lastMessage: last ? toMessage(last, this.links) : null,
+      };
+    });
+  }
+}

@@ -1,0 +1,165 @@
+import type { Conversation, Page, PageQuery } from '@qaris/contract';
+import type { Instant } from '@qaris/market';
+import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
+import type { Db, Tx } from '../../core/db/database';
+import { newestFirst } from '../../core/db/paging';
+import type { Tables } from '../../core/db/tables';
+import { PERSON_COLUMNS, type PersonRow } from '../users/person';
+import { noBlockBetween } from '../visibility/conditions';
+import type { MessageRow } from './messages';
+
+export type Subject = { listingId: string };
+
+export type ConversationRow = Pick<
+  Conversation,
+  | 'id'
+  | 'listingId'
+  | 'lastMessageAt'
+  | 'unreadCount'
+  | 'otherReadSeq'
+  | 'isBlocked'
+  | 'isBlockedByMe'
+> &
+  Nullable<PersonRow>;
+
+function conversationsOf(
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<Tables, 'conversationMembers' | 'conversations', ConversationRow> {
+  return db
+    .selectFrom('conversationMembers')
+    .innerJoin('conversations', 'conversations.id', 'conversationMembers.conversationId')
+    .leftJoin('conversationMembers as theirs', (join) =>
+      join
+        .onRef('theirs.conversationId', '=', 'conversations.id')
+        .on('theirs.userId', '<>', userId),
+    )
+    .leftJoin('users', 'users.id', 'theirs.userId')
+    .select([
+      'conversations.id',
+      'listingId',
+      'lastMessageAt',
+      ...PERSON_COLUMNS,
+      sql<number>`coalesce(theirs.read_seq, 0)`.as('otherReadSeq'),
+      sql<number>`(select count(*)::int from messages where conversation_id = conversations.id
+        and seq > conversation_members.read_seq and seq <= conversation_members.received_seq and sender_id <> ${userId})`.as(
+        'unreadCount',
+      ),
+      sql<boolean>`${noBlockBetween(userId, 'users.id')} is false`.as('isBlocked'),
+      sql<boolean>`exists(select from blocks where blocker_id = ${userId} and blocked_id = users.id)`.as(
+        'isBlockedByMe',
+      ),
+    ])
+    .where('conversationMembers.userId', '=', userId);
+}
+
+export function findInbox(
+  db: Db,
+  userId: string,
+  paging: PageQuery,
+): Promise<Page<ConversationRow>> {
+  return newestFirst(
+    conversationsOf(db, userId).where('conversationMembers.inboxSeq', 'is not', null),
+    'conversationMembers.inboxSeq',
+    paging,
+  );
+}
+
+export function findConversation(
+  db: Db,
+  userId: string,
+  id: string,
+): Promise<ConversationRow | undefined> {
+  return conversationsOf(db, userId).where('conversations.id', '=', id).executeTakeFirst();
+}
+
+export function findMembership(
+  db: Db,
+  userId: string,
+  conversationId: string,
+): Promise<{ lastSeq: number } | undefined> {
+  return db
+    .selectFrom('conversationMembers')
+    .innerJoin('conversations', 'id', 'conversationId')
+    .select('lastSeq')
+    .where((eb) => eb.and({ userId, conversationId }))
+    .executeTakeFirst();
+}
+
+export function findAbout(
+  db: Db,
+  subject: Subject,
+  visitorId: string,
+): Promise<{ id: string } | undefined> {
+  return db
+    .selectFrom('conversations')
+    .select('id')
+    .where((eb) => eb.and({ ...subject, visitorId }))
+    .executeTakeFirst();
+}
+
+/** Returns the id of the pair's conversation about the subject, made now if there was none. */
+export async function ensureConversation(
+  tx: Tx,
+  subject: Subject,
+  ownerId: string,
+  visitorId: string,
+  now: Instant,
+): Promise<string> {
+  const created = await tx
+    .insertInto('conversations')
+    .values({ ...subject, visitorId, lastMessageAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) return (await findAbout(tx, subject, visitorId))!.id;
+
+  await tx
+    .insertInto('conversationMembers')
+    .values([ownerId, visitorId].map((userId) => ({ conversationId: created.id, userId })))
+    .execute();
+  return created.id;
+}
+
+export function findMessages(
+  db: Db,
+  conversationId: string,
+  paging: PageQuery,
+): Promise<Page<MessageRow>> {
+  return newestFirst(
+    db.selectFrom('messages').selectAll().where('conversationId', '=', conversationId),
+    'seq',
+    paging,
+  );
+}
+
+export async function findLastMessages(db: Db, conversationIds: string[]): Promise<MessageRow[]> {
+  const { rows } = await sql<MessageRow>`
+    select latest.* from unnest(${conversationIds}::uuid[]) as wanted,
+    lateral (select * from messages where conversation_id = wanted order by seq desc limit 1) as latest`.execute(
+    db,
+  );
+  return rows;
+}
+
+export function advanceReadMark(
+  tx: Tx,
+  userId: string,
+  conversationId: string,
+  seq: number,
+): Promise<{ readSeq: number; receivedSeq: number; memberIds: string[] } | undefined> {
+  return tx
+    .updateTable('conversationMembers')
+    .set({ readSeq: sql`greatest(read_seq, least(${seq}, received_seq))` })
+    .where((eb) => eb.and({ userId, conversationId }))
+    .returning([
+      'readSeq',
+      'receivedSeq',
+      sql<
+        string[]
+      >`array(select user_id from conversation_members where conversation_id = ${conversationId})`.as(
+        'memberIds',
+      ),
+    ])
+    .executeTakeFirst();
+}

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import type { Message, NewMessage, Page, PageQuery } from '@qaris/contract';
+import type { Clock } from '../../core/clock';
+import { violates, type Database, type Db } from '../../core/db/database';
+import { mapPage } from '../../core/db/paging';
+import type { Realtime } from '../../core/realtime/realtime';
+import { found, Refusal } from '../../core/refusal';
+import { uploadIdIn } from '../media/links';
+import type { Media } from '../media/service';
+import type { Notifications } from '../notifications/service';
+import { toMessage } from './messages';
+import * as repository from './repository';
+import { storeMessage, type Stored } from './store-message';
+
+/** What is said inside a conversation. */
+export class Chat {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly realtime: Realtime,
+    private readonly media: Media,
+    private readonly notifications: Notifications,
+  ) {}
+
+  async join(userId: string, conversationId: string): Promise<{ lastSeq: number }> {
+    return found(await repository.findMembership(this.db, userId, conversationId));
+  }
+
+  async history(userId: string, conversationId: string, paging: PageQuery): Promise<Page<Message>> {
+    await this.join(userId, conversationId);
+    return mapPage(await repository.findMessages(this.db, conversationId, paging), (row) =>
+      toMessage(row, this.media.links),
+    );
+  }
+
+  async send(senderId: string, input: NewMessage): Promise<Message> {
+    const id = randomUUID();
+    const stored = await this.store(id, senderId, input).catch((error: unknown) => {
+      // Two copies raced. The loser now finds the winner's.
+      if (violates(error, 'messages_sent_once')) return this.store(id, senderId, input);
+      throw error;
+    });
+    if (!stored) {
+      await this.join(senderId, input.conversationId);
+      throw new Refusal('blocked');
+    }
+
+    const message = toMessage(stored, this.media.links);
+    if (stored.id === id) this.announce(message, stored);
+    return message;
+  }
+
+  async markRead(userId: string, conversationId: string, seq: number): Promise<void> {
+    const { memberIds, readSeq } = await this.db.transact(async (tx) => {
+      const mark = found(await repository.advanceReadMark(tx, userId, conversationId, seq));
+      if (mark.readSeq === mark.receivedSeq)
+        await this.notifications.markRead(userId, { refId: conversationId }, tx);
+      return mark;
+    });
+    this.realtime.tell(memberIds, 'conversation:read', { conversationId, userId, seq: readSeq });
+  }
+
+  private store(
+    id: string,
+    senderId: string,
+    { conversationId, clientId, text, imageUrl }: NewMessage,
+  ): Promise<Stored | undefined> {
+    const insert = async (db: Db): Promise<Stored | undefined> => {
+      const imageId = uploadIdIn(imageUrl ?? '') ?? null;
+      const [stored] = await storeMessage(db, {
+        id,
+        conversationId,
+        senderId,
+        clientId: clientId ?? id,
+        text: text ?? null,
+        imageId,
+        now: this.clock.now(),
+      });
+      return stored;
+    };
+    if (!imageUrl) return insert(this.db);
+
+    return this.db.transact(async (tx) => {
+      const stored = await insert(tx);
+      if (stored?.id === id)
+        await this.media.setPhotos(tx, {
+          recordId: id,
+          ownerId: senderId,
+          urls: [imageUrl],
+          isPublic: false,
+          field: 'imageUrl',
+        });
+      return stored;
+    });
+  }
+
+  private announce(message: Message, { recipientId, senderName, listingTitle }: Stored): void {
+    const { id, conversationId, senderId, createdAt } = message;
+    this.realtime.tell([senderId, recipientId], 'message:new', message);
+    this.realtime.tell([recipientId], 'notification:new', {
+      id,
+      type: 'message',
+      refId: conversationId,
+      read: false,
+      createdAt,
+      actorName: senderName,
+      listingTitle,
+    });
+  }
+}

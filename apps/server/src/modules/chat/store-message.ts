@@ -1,0 +1,62 @@
+import type { Instant } from '@qaris/market';
+import { sql } from 'kysely';
+import { prepared, type Slots } from '../../core/db/prepared';
+import { upsertMessageNotice } from '../notifications/repository';
+import { noBlockBetween, readableBy } from '../visibility/conditions';
+import type { MessageRow } from './messages';
+
+interface Input {
+  id: string;
+  conversationId: string;
+  senderId: string;
+  clientId: string;
+  text: string | null;
+  imageId: string | null;
+  now: Instant;
+}
+
+export interface Stored extends MessageRow {
+  recipientId: string;
+  senderName: string;
+  listingTitle: string | null;
+}
+
+/**
+ * Checks, numbers and stores a message, and notifies its recipient, in one round trip.
+ * A resend returns the first copy. No row comes back if the sender may not write here.
+ */
+export const storeMessage = prepared((_, input: Slots<Input>) => {
+  const { id, conversationId, senderId, clientId, text, imageId, now } = input;
+  return sql<Stored>`
+    with recipient as (
+      select theirs.user_id
+      from conversation_members as mine
+      join conversation_members as theirs using (conversation_id)
+      where conversation_id = ${conversationId} and mine.user_id = ${senderId} and theirs.user_id <> mine.user_id
+    ), earlier as (
+      select * from messages
+      where sender_id = ${senderId} and conversation_id = ${conversationId} and client_id = ${clientId}
+    ), numbered as (
+      update conversations set last_seq = last_seq + 1, last_message_at = ${now}
+      from recipient
+      where id = ${conversationId} and ${noBlockBetween(senderId, 'recipient.userId')} and not exists (table earlier)
+      returning id, last_seq, listing_id
+    ), stored as (
+      insert into messages (id, conversation_id, seq, sender_id, client_id, text, image_id, created_at)
+      select ${id}, id, last_seq, ${senderId}, ${clientId}, ${text}, ${imageId}, ${now} from numbered
+      returning *
+    ), inboxes as (
+      update conversation_members
+      set inbox_seq = nextval('inbox_order'),
+        received_seq = case when user_id = ${senderId} then received_seq else last_seq end
+      from numbered where conversation_id = numbered.id
+      returning user_id, listing_id
+    ), notice as (
+      ${upsertMessageNotice(sql`(select * from inboxes where user_id <> ${senderId})`, input)}
+    )
+    select message.id, conversation_id, message.seq, sender_id, client_id, text, image_id, is_hidden, message.created_at,
+      recipient.user_id as recipient_id,
+      (select display_name from users where id = ${senderId}) as sender_name,
+      (select title from listings, numbered where listings.id = listing_id and ${readableBy(null)}) as listing_title
+    from (table stored union all table earlier) as message, recipient`;
+});

@@ -1,0 +1,120 @@
+import type { Notification, NotificationType, Page, PageQuery } from '@qaris/contract';
+import type { Instant } from '@qaris/market';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Db, Tx } from '../../core/db/database';
+import { newestFirst } from '../../core/db/paging';
+import type { Tables } from '../../core/db/tables';
+import { noBlockBetween, readableBy } from '../visibility/conditions';
+
+export interface Notice {
+  type: NotificationType;
+  refId: string;
+  /** Whose doing it is. A block between them and a reader hides it. */
+  actorId?: string;
+  listingId?: string;
+}
+
+/** A query whose one column holds user ids. */
+export type Readers = Expression<unknown>;
+
+/** Returns the ids of those who were told. */
+export async function insertFor(
+  tx: Tx,
+  readers: Readers,
+  notice: Notice & { id: string; createdAt: Instant },
+): Promise<string[]> {
+  const { rows } = await sql<{ userId: string }>`
+    insert into notifications (user_id, ${sql.join(Object.keys(notice).map((column) => sql.ref(column)))})
+    select reader_id, ${sql.join(Object.values(notice))}
+    from ${readers} as readers (reader_id)
+    where ${noBlockBetween(notice.actorId ?? null, 'readerId')}
+    returning user_id`.execute(tx);
+  return rows.map(({ userId }) => userId);
+}
+
+type MessageNotice = Record<'id' | 'conversationId' | 'senderId' | 'now', Expression<string>>;
+
+/**
+ * The statement that tells of a message, for chat to run as part of its own. `readers` gives a user
+ * id and a listing id. A conversation's unread notification is renewed, so there is only ever one.
+ */
+export function upsertMessageNotice(
+  readers: Readers,
+  { id, conversationId, senderId, now }: MessageNotice,
+): RawBuilder<unknown> {
+  return sql`
+    insert into notifications (user_id, listing_id, id, type, ref_id, actor_id, created_at)
+    select readers.*, ${id}, 'message', ${conversationId}, ${senderId}, ${now} from ${readers} as readers
+    on conflict (user_id, ref_id) where type = 'message' and not read
+    do update set id = excluded.id, seq = excluded.seq, created_at = excluded.created_at`;
+}
+
+function shownTo(
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<Tables, 'notifications', Notification> {
+  return db
+    .selectFrom('notifications')
+    .select((eb) => [
+      'id',
+      'type',
+      'refId',
+      'read',
+      'createdAt',
+      eb
+        .selectFrom('users')
+        .select('displayName')
+        .whereRef('users.id', '=', 'actorId')
+        .as('actorName'),
+      eb
+        .selectFrom('listings')
+        .select('title')
+        .whereRef('listings.id', '=', 'listingId')
+        .where(readableBy(userId))
+        .as('listingTitle'),
+    ])
+    .where('userId', '=', userId)
+    .where((eb) => eb.or([eb('actorId', 'is', null), noBlockBetween(userId, 'actorId')]));
+}
+
+export function findPage(db: Db, userId: string, paging: PageQuery): Promise<Page<Notification>> {
+  return newestFirst(shownTo(db, userId), 'seq', paging);
+}
+
+export function findRecent(db: Db, userId: string, id: string): Promise<Notification | undefined> {
+  return shownTo(db, userId)
+    .where('id', '=', id)
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export async function hasTold(
+  db: Db,
+  { type, refId, actorId }: Notice & { actorId: string },
+): Promise<boolean> {
+  const told = db
+    .selectFrom('notifications')
+    .select('id')
+    .where('actorId', '=', actorId)
+    .where('refId', '=', refId)
+    .where('type', '=', type);
+  return (await told.limit(1).executeTakeFirst()) !== undefined;
+}
+
+export async function markRead(
+  db: Db,
+  userId: string,
+  which: { id?: string; refId?: string },
+): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where((eb) => eb.and({ userId, ...which }))
+    .where(sql<boolean>`not read`)
+    .execute();
+}
+
+export async function deleteBefore(db: Db, moment: Instant): Promise<void> {
+  await db.deleteFrom('notifications').where('createdAt', '<', moment).execute();
+}

@@ -1,0 +1,52 @@
+import * as z from 'zod';
+import { Timestamp, Uuid } from '../outputs';
+import { pageOf, PageQuery } from '../paging';
+import type { RouteTable } from '../route';
+
+const NOTIFICATION_TYPES = ['message', 'followed_post'] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+/** It carries facts and no sentence, so that each reader sees it in their own language. */
+export const Notification = z.object({
+  id: Uuid.describe('One event has one id, for everyone who is told of it.'),
+  type: z.enum(NOTIFICATION_TYPES),
+  refId: Uuid.describe('The record that the notification opens.'),
+  read: z.boolean(),
+  createdAt: Timestamp,
+  actorName: z.string().nullable(),
+  listingTitle: z.string().nullable(),
+});
+export type Notification = z.infer<typeof Notification>;
+
+const Badges = z.object({ notifications: z.int(), chats: z.int() });
+export type Badges = z.infer<typeof Badges>;
+
+export const notificationRoutes = {
+  listNotifications: {
+    method: 'GET',
+    path: '/notifications',
+    access: 'signed_in',
+    summary: "The caller's notifications, newest first",
+    query: PageQuery,
+    output: pageOf(Notification),
+  },
+  readNotification: {
+    method: 'POST',
+    path: '/notifications/:id/read',
+    access: 'signed_in',
+    summary: 'Mark one notification read',
+  },
+  readAllNotifications: {
+    method: 'POST',
+    path: '/notifications/read',
+    access: 'signed_in',
+    summary: 'Mark every notification read',
+  },
+  getBadges: {
+    method: 'GET',
+    path: '/me/badges',
+    access: 'signed_in',
+    summary: 'How many notifications and chats are unread, each counted up to 100',
+    output: Badges,
+  },
+} as const satisfies RouteTable;
