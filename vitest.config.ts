@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -7,6 +8,8 @@ export default defineConfig({
         test: { name: 'unit', include: ['test/{unit,adapters}/**/*.test.ts'], testTimeout: 20_000 },
       },
       {
+        // The chat tests run the phone's own outbox against the server.
+        resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
         test: {
           name: 'api',
           include: ['test/api/**/*.test.ts'],

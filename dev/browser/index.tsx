@@ -6,6 +6,7 @@ import type { Device } from '@/shared/device';
 import phoneConfig from '../../apps/mobile/app.json';
 import { PhoneFrame } from './PhoneFrame';
 import { draftPhotos, readBlob } from './stand-ins/draft-photos';
+import { localPush } from './stand-ins/local-push';
 import { Pager } from './stand-ins/Pager';
 import { secureStore } from './stand-ins/secure-store';
 
@@ -14,7 +15,7 @@ declare global {
   var qarisApiUrl: string | undefined;
 }
 
-const apiUrl = globalThis.qarisApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
+const apiUrl = globalThis.qarisApiUrl ?? String(process.env.EXPO_PUBLIC_API_URL);
 
 const device: Device = {
   platform: 'android',
@@ -23,6 +24,7 @@ const device: Device = {
   draftPhotos,
   filePart: readBlob,
   Pager,
+  ...localPush,
 };
 
 // The dev desk's "Open as" links bring a session in the address.

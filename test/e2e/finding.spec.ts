@@ -48,11 +48,7 @@ test('the feed loads more as it scrolls, and keeps few cards mounted', async ({
 
   const phone = await openPhone();
   await expect(phone.text('Truck number 65.')).toBeInViewport();
-  await phone.page.mouse.move(200, 600);
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, 1500);
-    await expect(phone.text('Truck number 1.')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [50] });
+  await phone.scrollUntil('Truck number 1.');
   expect(await phone.cards.count()).toBeLessThan(30);
 });
 

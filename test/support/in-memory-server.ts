@@ -12,6 +12,7 @@ const page = (items) => ({ items, nextCursor: null });
 export class InMemoryServer {
   calls = [];
   listings = [];
+  conversations = [];
   token = 'sample-token';
   isReachable = true;
   user = {
@@ -40,6 +41,10 @@ export class InMemoryServer {
     searchListings: () => page(this.listings),
     listOwnListings: () => page(this.listings.filter(({ ownerId }) => ownerId === this.user.id)),
     getListing: ({ id }) => this.listings.find((listing) => listing.id === id),
+    getBadges: () => ({ notifications: 0, chats: 0 }),
+    getMarks: () => ({ favorites: [], follows: [] }),
+    getInterest: () => ({ categoryId: null }),
+    getConversation: ({ id }) => this.conversations.find((conversation) => conversation.id === id),
     publishListing: ({ body }) => this.addListing({ ...body, seller: this.user }),
   };
 
@@ -72,6 +77,24 @@ export class InMemoryServer {
     };
     this.listings.unshift(listing);
     return listing;
+  }
+
+  addConversation(listing) {
+    const conversation = {
+      id: randomUUID(),
+      listingId: listing.id,
+      listing,
+      memberIds: [this.user.id, listing.ownerId],
+      other: listing.seller,
+      lastMessage: null,
+      lastMessageAt: NOW,
+      unreadCount: 0,
+      otherReadSeq: 0,
+      isBlocked: false,
+      isBlockedByMe: false,
+    };
+    this.conversations.unshift(conversation);
+    return conversation;
   }
 
   callsTo(name) {

@@ -1,18 +1,19 @@
 import { ListingInput } from '@qaris/contract';
 import { DAY, MINUTE } from '@qaris/market';
 import type { DevApp } from '../dev-app';
-import { SAMPLE_ACCOUNTS, type SampleAccountKey } from './accounts';
+import { SAMPLE_ACCOUNTS } from './accounts';
+import { addChats } from './chats';
 import { SAMPLE_LISTINGS } from './listings';
 import { drawPicture } from './pictures';
+import type { UserIds } from './sample-ids';
 import { sampleUser } from './users';
-
-type UserIds = Record<SampleAccountKey, string>;
 
 /** Fills a database that has no users, through the services that the API itself calls. */
 export async function addSamples(app: DevApp): Promise<void> {
   if (await app.services.db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return;
   const userIds = await addAccounts(app);
   await addListings(app, userIds);
+  await addChats(app, userIds);
   app.clock.shift = 0;
 }
 

@@ -78,6 +78,14 @@ export class Phone {
     return expect(this.text(text)).toHaveCount(0);
   }
 
+  async scrollUntil(text, step = 1500) {
+    await this.page.mouse.move(200, 500);
+    await expect(async () => {
+      await this.page.mouse.wheel(0, step);
+      await expect(this.text(text)).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [50], timeout: 60_000 });
+  }
+
   setOffline(isOffline) {
     return this.page.context().setOffline(isOffline);
   }

@@ -3,10 +3,12 @@ import axios from 'axios';
 import { cleanup, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { keychain } from 'expo-secure-store';
 import { InMemoryServer } from '../../support/in-memory-server';
+import { LocalSocket } from '../../support/local-socket';
 
 configure({ asyncUtilTimeout: 30_000 });
 
 export let server;
+export let socket;
 
 // The app's client copies axios's defaults as it loads, so the app is loaded after this.
 axios.defaults.adapter = (config) => server.answer(config);
@@ -18,6 +20,7 @@ beforeEach(async () => {
   // The whole app runs on real timers, so updates rightly arrive between a test's steps.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   server = new InMemoryServer();
+  socket = new LocalSocket();
   keychain.clear();
   await AsyncStorage.clear();
 });
@@ -35,13 +38,14 @@ afterEach(() => {
 export function launch({ isSignedIn = false, path = '/' } = {}) {
   if (isSignedIn)
     keychain.set('qaris.session', JSON.stringify({ token: server.token, userId: server.user.id }));
+  const device = { ...nativeDevice, openSocket: () => socket };
   renderRouter('apps/mobile/app', {
     initialUrl: path,
     wrapper: ({ children }) => {
       // renderRouter turns on fake timers, under which no request would ever finish.
       jest.useRealTimers();
       return (
-        <Providers apiUrl="https://qaris.test" device={nativeDevice}>
+        <Providers apiUrl="https://qaris.test" device={device}>
           {children}
         </Providers>
       );

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import type { Device } from '@/shared/device';
+import { openSocket } from '@/shared/realtime';
 import { draftPhotos } from './draft-photos';
 import { NativePager } from './NativePager';
 
@@ -16,5 +17,6 @@ export const nativeDevice: Device = {
   draftPhotos,
   // React Native streams a part of this shape from disk. The server reads the real type itself.
   filePart: (uri) => Promise.resolve({ uri, name: 'photo', type: 'image/jpeg' } as unknown as Blob),
+  openSocket,
   Pager: NativePager,
 };

@@ -53,6 +53,11 @@ export function AccountPage(): ReactNode {
               label={t('myListings.title')}
               onPress={() => router.push('/my-listings')}
             />
+            <MenuRow
+              icon="heart-outline"
+              label={t('saved.title')}
+              onPress={() => router.push('/saved')}
+            />
           </Menu>
         )}
         <Menu title={t('account.settings')}>
@@ -63,6 +68,9 @@ export function AccountPage(): ReactNode {
               value={member.phone ? leftToRight(localMobile(member.phone)) : t('account.noPhone')}
               onPress={() => router.push('/phone')}
             />
+          )}
+          {member && (
+            <MenuRow icon="ban" label={t('block.title')} onPress={() => router.push('/blocked')} />
           )}
           <MenuRow
             icon="language"

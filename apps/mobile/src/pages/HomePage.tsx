@@ -1,6 +1,6 @@
-import { space } from '@qaris/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Bell } from '@/features/notices';
 import { PostButton } from '@/features/post-listing';
 import { useT } from '@/shared/i18n';
 import { BrandMark, Chip, Row, Screen, Text } from '@/shared/ui';
@@ -18,13 +18,14 @@ export function HomePage(): ReactNode {
     </Row>
   );
   const tools = (
-    <Row gap="xs" style={{ paddingEnd: space.sm }}>
+    <Row gap="xs">
       <Chip
         icon="location-outline"
         endIcon="chevron-down"
         label={t('city.all')}
         onPress={() => router.push('/search?start=city')}
       />
+      <Bell />
     </Row>
   );
   return (

@@ -5,17 +5,22 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ListingFacts, ListingPills, Price, useListing } from '@/entities/listing';
-import { PersonLine } from '@/entities/person';
+import { PersonCard } from '@/entities/person';
 import { useUserId } from '@/entities/session';
+import { BlockAction } from '@/features/block';
+import { ChatButton } from '@/features/chat';
+import { FollowButton, SaveButton, useCountView } from '@/features/follow';
 import { OwnerActions } from '@/features/manage-listing';
 import { cityName, factLine, nameOf, timeAgo, useT } from '@/shared/i18n';
+import { goHome } from '@/shared/lib/navigation';
 import {
+  ActionBar,
   Awaiting,
   Body,
-  Card,
   Column,
   Gallery,
   Icon,
+  MoreMenu,
   Notice,
   Row,
   Screen,
@@ -38,8 +43,17 @@ export function ListingPage(): ReactNode {
 function ListingScreen({ listing }: { listing: Listing }): ReactNode {
   const t = useT();
   const isOwn = useUserId() === listing.ownerId;
+  useCountView(isOwn ? null : listing.categoryId);
+  const tools = !isOwn && (
+    <>
+      <SaveButton listingId={listing.id} />
+      <MoreMenu>
+        <BlockAction person={listing.seller} onDone={goHome} />
+      </MoreMenu>
+    </>
+  );
   return (
-    <Screen title={nameOf(CATEGORIES[listing.categoryId])}>
+    <Screen title={nameOf(CATEGORIES[listing.categoryId])} tools={tools}>
       <Body>
         <View style={{ marginHorizontal: -space.lg, marginTop: -space.lg }}>
           <Gallery
@@ -63,13 +77,19 @@ function ListingScreen({ listing }: { listing: Listing }): ReactNode {
         </Column>
         <ListingFacts listing={listing} />
         <Section title={t('listing.seller')}>
-          <Card>
-            <PersonLine person={listing.seller} />
-          </Card>
+          <PersonCard person={listing.seller}>
+            <FollowButton sellerId={listing.ownerId} />
+          </PersonCard>
         </Section>
         <Notice tone="warning" icon="shield-checkmark-outline" text={t('listing.directDeal')} />
       </Body>
-      {isOwn && <OwnerActions listing={listing} />}
+      {isOwn ? (
+        <OwnerActions listing={listing} />
+      ) : (
+        <ActionBar>
+          <ChatButton listing={listing} />
+        </ActionBar>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { MembersOnly, takeWaitingAction } from '@/features/sign-in';
+import { takeWaitingAction } from '@/entities/session';
+import { MembersOnly } from '@/features/sign-in';
 import { goBack } from '@/shared/lib/navigation';
 
 export function SignInPage(): ReactNode {

@@ -9,12 +9,14 @@ import {
 import { Tabs } from 'expo-router/js-tabs';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { useSession } from '@/entities/session';
 import { useLanguageSync } from '@/features/edit-profile';
 import { MembersOnly } from '@/features/sign-in';
 import { useDirection, useT } from '@/shared/i18n';
 import { useColors, useScheme } from '@/shared/theme';
 import { ConfirmHost, Directed, EmptyState, Screen, ToastHost } from '@/shared/ui';
 import { TabBar } from '@/widgets/TabBar';
+import { LiveUpdates } from './LiveUpdates';
 
 // Each page draws its own top bar.
 const NO_HEADER = { headerShown: false };
@@ -22,6 +24,7 @@ const NO_HEADER = { headerShown: false };
 export function RootLayout(): ReactNode {
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { page } = useColors();
+  const { session } = useSession();
   useLanguageSync();
   return (
     <LocaleProvider direction={useDirection()}>
@@ -29,6 +32,7 @@ export function RootLayout(): ReactNode {
         <Directed>
           <StatusBar style="auto" />
           <Stack screenOptions={NO_HEADER} />
+          {session && <LiveUpdates key={session.token} {...session} />}
           <ConfirmHost />
           <ToastHost />
         </Directed>

@@ -1,7 +1,8 @@
 import type { ListingFilters } from '@qaris/contract';
 import type { ReactNode } from 'react';
-import { ListingLink, useListings } from '@/entities/listing';
+import { useListings } from '@/entities/listing';
 import { PagedList, type EmptyStateProps } from '@/shared/ui';
+import { SavableListing } from './SavableListing';
 
 interface Props {
   filters: ListingFilters;
@@ -15,7 +16,7 @@ export function ListingList({ filters, header, empty }: Props): ReactNode {
       query={useListings(filters)}
       header={header}
       empty={empty}
-      renderItem={(listing) => <ListingLink listing={listing} />}
+      renderItem={(listing) => <SavableListing listing={listing} />}
     />
   );
 }

@@ -2,12 +2,14 @@ import { CATEGORIES, CATEGORY_IDS } from '@qaris/market';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CategoryCircle } from '@/entities/listing';
+import { useInterest } from '@/features/follow';
 import { nameOf, useT } from '@/shared/i18n';
 import { ChipRow, Column, Icon, Text, Touchable, useFieldBox } from '@/shared/ui';
 
 /** What stands above the home feed. */
 export function Shortcuts(): ReactNode {
   const t = useT();
+  const interest = useInterest();
   return (
     <Column gap="md">
       <Touchable
@@ -21,6 +23,14 @@ export function Shortcuts(): ReactNode {
         </Text>
       </Touchable>
       <ChipRow scrolls>
+        {interest && (
+          <CategoryCircle
+            isRinged
+            id={interest}
+            label={t('saved.interest')}
+            spokenLabel={`${t('saved.interest')}: ${nameOf(CATEGORIES[interest])}`}
+          />
+        )}
         {CATEGORY_IDS.map((id) => (
           <CategoryCircle
             key={id}

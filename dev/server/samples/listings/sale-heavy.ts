@@ -1,4 +1,4 @@
-import { DAY, HOUR, album, type CategorySample } from './sample-listing';
+import { album, DAY, HOUR, type CategorySample } from './sample-listing';
 
 /** Lorries and trailers. */
 export const SALE_HEAVY: CategorySample[] = [

@@ -1,4 +1,4 @@
-import { DAY, HOUR, album, type CategorySample } from './sample-listing';
+import { album, DAY, HOUR, type CategorySample } from './sample-listing';
 
 /** Pickups, vans and dynas. */
 export const SALE_LIGHT: CategorySample[] = [

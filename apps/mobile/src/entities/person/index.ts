@@ -1,1 +1,3 @@
+export * from './api/queries';
+export * from './ui/PersonCard';
 export * from './ui/PersonLine';

@@ -1,4 +1,3 @@
-export * from './model/after-sign-in';
 export * from './ui/ChangePhone';
 export * from './ui/MembersOnly';
 export * from './ui/SignOutButton';

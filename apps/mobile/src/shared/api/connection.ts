@@ -50,10 +50,13 @@ export function watchConnection(apiUrl: string): () => void {
   };
 }
 
-function subscribe(onChange: () => void): () => void {
-  return onlineManager.subscribe(onChange);
-}
+const onOnlineChange = (listener: () => void): (() => void) => onlineManager.subscribe(listener);
+const onFocusChange = (listener: () => void): (() => void) => focusManager.subscribe(listener);
 
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+  return useSyncExternalStore(onOnlineChange, () => onlineManager.isOnline());
+}
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(onFocusChange, () => focusManager.isFocused());
 }

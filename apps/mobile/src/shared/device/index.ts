@@ -1,4 +1,6 @@
+import type { Notification } from '@qaris/contract';
 import { createContext, use, type ComponentType, type ReactElement } from 'react';
+import type { LiveSocket } from '../realtime/socket';
 
 export interface SecureStore {
   get(key: string): Promise<string | null>;
@@ -12,6 +14,13 @@ export interface DraftPhotoStore {
   /** Asked anew on each launch, because the address of stored files can change. */
   uriOf(name: string): Promise<string>;
   discard(name: string): Promise<void>;
+}
+
+/** A way for notifications to arrive other than the socket. */
+export interface PushChannel {
+  register(): Promise<void>;
+  /** Returns the function that stops listening. */
+  onReceive(handler: (notice: Notification) => void): () => void;
 }
 
 export interface PagerProps {
@@ -29,6 +38,8 @@ export interface Device {
   draftPhotos: DraftPhotoStore;
   /** A local file, in the form that `FormData` takes here. */
   filePart: (uri: string) => Promise<Blob>;
+  openSocket: (url: string, token: string) => LiveSocket;
+  push?: PushChannel;
   Pager: ComponentType<PagerProps>;
 }
 

@@ -4,6 +4,7 @@ import {
   groupThousands,
   HOUR,
   MINUTE,
+  riyadhDay,
   riyadhWallClock,
   shortAmount,
   type Instant,
@@ -46,6 +47,21 @@ export function measure(value: number, unit: Unit): string {
 /** Gregorian, by Riyadh's clock, with a date-fns pattern. */
 export function formatMoment(instant: Instant, pattern: string): string {
   return format(riyadhWallClock(instant), pattern, { locale: DATE_LOCALES[currentLanguage()] });
+}
+
+/** A day, given as YYYY-MM-DD, in words. */
+export function dayName(day: string): string {
+  const today = riyadhDay(new Date().toISOString());
+  const nearby = (['yesterday', 'today', 'tomorrow'] as const)[
+    (Date.parse(day) - Date.parse(today)) / DAY + 1
+  ];
+  if (nearby) return t(`time.${nearby}`);
+  return formatMoment(day, day.slice(0, 4) === today.slice(0, 4) ? 'EEEE d MMMM' : 'd MMMM yyyy');
+}
+
+/** A control's name for screen readers, with the count that its badge shows. */
+export function withUnread(label: string, unread = 0): string {
+  return unread > 0 ? t('common.withUnread', { label, unread }) : label;
 }
 
 export function timeAgo(instant: Instant): string {

@@ -8,6 +8,7 @@ const PREFIX = 'qaris.store.';
 // first render, so nothing can overwrite what was saved.
 let readAtLaunch = new Map<string, string | null>();
 const reloads: (() => unknown)[] = [];
+const privateResets: (() => unknown)[] = [];
 
 const storage: StateStorage = {
   getItem: (key) => readAtLaunch.get(key) ?? null,
@@ -15,10 +16,11 @@ const storage: StateStorage = {
   removeItem: (key) => AsyncStorage.removeItem(key),
 };
 
-/** State that survives a restart. */
+/** State that survives a restart. A private store does not survive signing out. */
 export function savedStore<State extends object>(
   name: string,
   initial: State,
+  { isPrivate = false } = {},
 ): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist(() => initial, {
@@ -29,6 +31,7 @@ export function savedStore<State extends object>(
     }),
   );
   reloads.push(store.persist.rehydrate);
+  if (isPrivate) privateResets.push(() => store.setState(initial, true));
   return store;
 }
 
@@ -36,4 +39,8 @@ export async function loadSavedStores(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   readAtLaunch = new Map(await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(PREFIX))));
   reloads.forEach((reload) => reload());
+}
+
+export function clearPrivateStores(): void {
+  privateResets.forEach((reset) => reset());
 }

@@ -30,7 +30,7 @@ export function Avatar({ person, size = 48 }: Props): ReactNode {
         <Icon name="person" ink={tone} size={size / 2} />
       )}
       {person?.avatarUrl && (
-        <Image source={person.avatarUrl} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={person.avatarUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -3,5 +3,5 @@ import type { ReactNode } from 'react';
 import badge from '../../../assets/brand/badge.png';
 
 export function BrandMark({ size }: { size: number }): ReactNode {
-  return <Image source={badge} alt="" style={{ width: size, height: size }} />;
+  return <Image source={badge} accessibilityLabel="" style={{ width: size, height: size }} />;
 }

@@ -36,7 +36,7 @@ export function Gallery({ urls, coverPlaceholder }: Props): ReactNode {
             {index <= page + 1 && (
               <Image
                 source={url}
-                alt=""
+                accessibilityLabel=""
                 placeholder={index === 0 ? coverPlaceholder : null}
                 placeholderContentFit="cover"
                 style={StyleSheet.absoluteFill}

@@ -21,7 +21,12 @@ export function PinchablePhoto({ url }: { url: string }): ReactNode {
     <GestureDetector gesture={pinch} touchAction="pan-x">
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[StyleSheet.absoluteFill, zoomed]}>
-          <Image source={url} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+          <Image
+            source={url}
+            accessibilityLabel=""
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
         </Animated.View>
       </View>
     </GestureDetector>

@@ -14,6 +14,8 @@ interface BoxProps extends TextInputProps {
   hasError?: boolean;
   /** For phones, codes, addresses and signed numbers, which read left to right in any language. */
   isLatin?: boolean;
+  /** A multiline box that starts one line high. */
+  isGrowing?: boolean;
   before?: ReactNode;
   /** A unit, or a small control. */
   after?: ReactNode;
@@ -23,6 +25,7 @@ export function TextBox({
   label,
   hasError = false,
   isLatin,
+  isGrowing,
   before,
   after,
   onBlur,
@@ -52,6 +55,7 @@ export function TextBox({
           // What is typed finds its own direction. The placeholder has the language's.
           isLatin ? { writingDirection: 'ltr' } : !input.value && { writingDirection: direction },
           input.multiline && styles.multiline,
+          isGrowing && [styles.growing, !input.value && styles.oneLine],
           style,
         ]}
         {...input}
@@ -116,5 +120,7 @@ const useStyles = styleHook((colors) => ({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 140, paddingVertical: space.md, textAlignVertical: 'top' },
+  growing: { minHeight: size.field - 2, maxHeight: 120, paddingVertical: 10 },
+  oneLine: { height: size.field - 2 },
   clear: { marginEnd: -space.md },
 }));

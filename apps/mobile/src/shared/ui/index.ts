@@ -1,5 +1,7 @@
+export * from './ActionSheet';
 export * from './Avatar';
 export * from './Awaiting';
+export * from './Badge';
 export * from './Body';
 export * from './BrandMark';
 export * from './Button';

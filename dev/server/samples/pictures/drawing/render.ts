@@ -3,15 +3,15 @@ import { mix, tone } from './colours';
 import type { Model, Shape } from './model';
 import { convexHull, extentOf, spanOf, type Outline, type Point } from './outlines';
 import {
-  HEIGHT,
-  WIDTH,
   fade,
   flat,
   haze,
+  HEIGHT,
   lines,
   polygons,
   sweep,
   tile,
+  WIDTH,
   type Ink,
   type Stop,
 } from './svg';

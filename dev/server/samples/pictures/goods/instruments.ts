@@ -26,7 +26,7 @@ import { arc, circle, polyline } from '../drawing/outlines';
 import type { Shot } from '../drawing/shot';
 import { block, cylinder, decal, hose, mist, patch, tube, wire } from '../drawing/solids';
 import { temperature } from './digits';
-import { CENTRE, bolt, corners, snowflake } from './fittings';
+import { bolt, CENTRE, corners, snowflake } from './fittings';
 
 /** Power, down, up and defrost keys of radius 1, in a row about the origin. */
 function keypad(plane: Plane): Model {

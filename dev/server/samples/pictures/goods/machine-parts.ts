@@ -25,7 +25,7 @@ import {
 import { circle, polar, polyline, times } from '../drawing/outlines';
 import type { Shot } from '../drawing/shot';
 import { block, cylinder, decal, hose, loop, patch, tube, wire } from '../drawing/solids';
-import { CENTRE, blades, bolt, corners, guard, label } from './fittings';
+import { blades, bolt, CENTRE, corners, guard, label } from './fittings';
 
 /** A belt-driven compressor with its clutch and pulley. */
 export function compressor(colour: string): Shot {

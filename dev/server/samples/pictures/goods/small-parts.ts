@@ -36,7 +36,7 @@ import {
 } from '../drawing/outlines';
 import type { Shot } from '../drawing/shot';
 import { cylinder, decal, extrude, hose, patch, turned, wire } from '../drawing/solids';
-import { CENTRE, bolt, corners, label, snowflake } from './fittings';
+import { bolt, CENTRE, corners, label, snowflake } from './fittings';
 
 function chip(board: Plane, centre: Point, pins: number): Model {
   const plane = inset(board, centre);

@@ -1,4 +1,4 @@
-import { PAINTS, PANEL, mix } from '../drawing/colours';
+import { mix, PAINTS, PANEL } from '../drawing/colours';
 import { group, level, move, repeat, unlit, type Model } from '../drawing/model';
 import type { Span } from '../drawing/outlines';
 import { patch } from '../drawing/solids';

@@ -1,6 +1,6 @@
 import { PAINTS, tone } from '../drawing/colours';
 import { arc, polyline, rect, scatter, times, type Point } from '../drawing/outlines';
-import { HEIGHT, WIDTH, band, fade, haze, lines, polygons } from '../drawing/svg';
+import { band, fade, haze, HEIGHT, lines, polygons, WIDTH } from '../drawing/svg';
 
 const BENCH_EDGE = 280;
 

@@ -9,7 +9,7 @@ import {
   type Outline,
   type Point,
 } from '../drawing/outlines';
-import { WIDTH, fade, haze, lines, path, polygons } from '../drawing/svg';
+import { fade, haze, lines, path, polygons, WIDTH } from '../drawing/svg';
 
 // Everything here is in pixels, with the horizon at y = 0 and the sky at negative y.
 

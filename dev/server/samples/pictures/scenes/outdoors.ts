@@ -2,7 +2,7 @@ import type { Camera } from '../drawing/camera';
 import type { Model } from '../drawing/model';
 import { circle, rect, scatter, times } from '../drawing/outlines';
 import { render } from '../drawing/render';
-import { HEIGHT, WIDTH, band, fade, haze, polygons } from '../drawing/svg';
+import { band, fade, haze, HEIGHT, polygons, WIDTH } from '../drawing/svg';
 import { highway, loadingYard, quay } from './grounds';
 import {
   cliff,

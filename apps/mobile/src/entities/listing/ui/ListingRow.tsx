@@ -29,7 +29,7 @@ export function ListingRow({
           source={listing.thumbnailUrl}
           recyclingKey={listing.thumbnailUrl}
           cachePolicy="memory-disk"
-          alt=""
+          accessibilityLabel=""
           style={styles.photo}
         />
         {listing.photoCount > 1 && (
@@ -42,7 +42,9 @@ export function ListingRow({
         )}
       </Column>
       <Column fills style={styles.words}>
-        <ListingPills listing={listing} />
+        <Column style={styles.pills}>
+          <ListingPills listing={listing} />
+        </Column>
         <Text size="small" weight="semibold" numberOfLines={2} isQuoted>
           {listing.title}
         </Text>
@@ -78,5 +80,7 @@ const useStyles = styleHook((colors) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.scrim,
   },
+  // Leaves the corner free for a button.
+  pills: { paddingEnd: space.xl },
   words: { justifyContent: 'space-between', gap: 2 },
 }));

@@ -10,6 +10,7 @@ import {
 } from '@/shared/api';
 import type { Device } from '@/shared/device';
 import { goHome } from '@/shared/lib/navigation';
+import { clearPrivateStores } from '@/shared/lib/saved-store';
 
 export interface SavedSession {
   token: string;
@@ -43,6 +44,7 @@ export async function startSession(device: Device, { accessToken, user }: Sessio
 export async function endSession(device: Device): Promise<void> {
   adopt(device, null);
   replaceOfflineCopy(cacheLabel(device, null));
+  clearPrivateStores();
   goHome();
   await device.secureStore.remove(SESSION_KEY);
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useT } from '@/shared/i18n';
-import { Menu, MenuRow, Sheet } from '@/shared/ui';
+import { ActionSheet, MenuAction } from '@/shared/ui';
 import { movePhoto, removePhoto } from '../model/draft-photos';
 import type { DraftHandle } from '../model/drafts';
 import { queueUpload, useTransfers } from '../model/uploads';
@@ -17,57 +17,35 @@ export function PhotoMenu({ draft, index, onClose }: Props): ReactNode {
   const { photos } = draft.read();
   const photo = photos[index]!;
   const hasFailed = useTransfers((transfers) => transfers[photo.id] === 'failed');
-  const andClose = (action: () => void) => (): void => {
-    onClose();
-    action();
-  };
-  const moveTo = (place: number): (() => void) => andClose(() => movePhoto(draft, index, place));
+  const moveTo = (place: number) => (): void => movePhoto(draft, index, place);
 
   return (
-    <Sheet
+    <ActionSheet
       title={t('photo.numbered', { number: index + 1, total: photos.length })}
       onClose={onClose}
     >
-      <Menu>
-        {hasFailed && (
-          <MenuRow
-            kind="acts"
-            icon="refresh"
-            label={t('post.retryUpload')}
-            onPress={andClose(() => queueUpload(draft, photo))}
-          />
-        )}
-        {index > 0 && (
-          <MenuRow
-            kind="acts"
-            icon="star-outline"
-            label={t('post.makeCover')}
-            onPress={moveTo(0)}
-          />
-        )}
-        {index > 0 && (
-          <MenuRow
-            kind="acts"
-            icon="arrow-back"
-            label={t('post.moveEarlier')}
-            onPress={moveTo(index - 1)}
-          />
-        )}
-        {index < photos.length - 1 && (
-          <MenuRow
-            kind="acts"
-            icon="arrow-forward"
-            label={t('post.moveLater')}
-            onPress={moveTo(index + 1)}
-          />
-        )}
-        <MenuRow
-          kind="destroys"
-          icon="trash-outline"
-          label={t('photo.remove')}
-          onPress={andClose(() => removePhoto(draft, photo))}
+      {hasFailed && (
+        <MenuAction
+          icon="refresh"
+          label={t('post.retryUpload')}
+          onPress={() => queueUpload(draft, photo)}
         />
-      </Menu>
-    </Sheet>
+      )}
+      {index > 0 && (
+        <MenuAction icon="star-outline" label={t('post.makeCover')} onPress={moveTo(0)} />
+      )}
+      {index > 0 && (
+        <MenuAction icon="arrow-back" label={t('post.moveEarlier')} onPress={moveTo(index - 1)} />
+      )}
+      {index < photos.length - 1 && (
+        <MenuAction icon="arrow-forward" label={t('post.moveLater')} onPress={moveTo(index + 1)} />
+      )}
+      <MenuAction
+        kind="destroys"
+        icon="trash-outline"
+        label={t('photo.remove')}
+        onPress={() => removePhoto(draft, photo)}
+      />
+    </ActionSheet>
   );
 }

@@ -20,7 +20,7 @@ export function PhotoTile({ photo, isCover }: Props): ReactNode {
   const transfer = useTransfers((transfers) => transfers[photo.id]);
   return (
     <View style={styles.tile}>
-      <Image source={usePhotoUri(photo)} alt="" style={StyleSheet.absoluteFill} />
+      <Image source={usePhotoUri(photo)} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       {transfer === 'failed' && (
         <View style={styles.veil}>
           <Icon name="refresh-circle" size={32} ink="onAction" />

@@ -12,6 +12,8 @@ export const common = {
   next: { ar: 'التالي', en: 'Next' },
   previous: { ar: 'السابق', en: 'Previous' },
   all: { ar: 'الكل', en: 'All' },
+  more: { ar: 'المزيد', en: 'More' },
+  withUnread: { ar: '{{label}}، غير المقروء: {{unread}}', en: '{{label}}, {{unread}} unread' },
   retry: { ar: 'أعد المحاولة', en: 'Try again' },
   loading: { ar: 'جارٍ التحميل', en: 'Loading' },
   optional: { ar: 'اختياري', en: 'Optional' },
@@ -39,6 +41,7 @@ export const common = {
 export const tabs = {
   home: { ar: 'الرئيسية', en: 'Home' },
   categories: { ar: 'الأقسام', en: 'Categories' },
+  chats: { ar: 'المحادثات', en: 'Chats' },
   account: { ar: 'حسابي', en: 'Account' },
 } as const satisfies Section;
 

@@ -30,6 +30,20 @@ export const failure = {
   profile_incomplete: { ar: 'أكمل بيانات حسابك أولًا.', en: 'Finish your profile first.' },
   suspended: { ar: 'حسابك موقوف.', en: 'Your account is suspended.' },
   not_found: { ar: 'هذا لم يعد متاحًا.', en: 'That is no longer available.' },
+  blocked: {
+    ar: 'لا يمكن إرسال رسائل في هذه المحادثة.',
+    en: 'Messages can no longer be sent in this chat.',
+  },
+  own_content: { ar: 'هذا يخصّك أنت.', en: 'That one is your own.' },
+  listing_closed: { ar: 'أُغلق هذا الإعلان.', en: 'This listing has been closed.' },
+  list_full: {
+    ar: 'القائمة ممتلئة. احذف منها أولًا.',
+    en: 'That list is full. Remove something from it first.',
+  },
+  too_fast: {
+    ar: 'على مهلك. انتظر قليلًا ثم حاول.',
+    en: 'That is too much at once. Wait a moment.',
+  },
   phone_taken: { ar: 'هذا الرقم مسجّل في حساب آخر.', en: 'That number belongs to another account.' },
   wrong_state: {
     ar: 'تغيّرت الحالة ولم يعد هذا ممكنًا.',

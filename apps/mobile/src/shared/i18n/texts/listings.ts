@@ -19,6 +19,7 @@ export const listing = {
   },
   deleteQuestion: { ar: 'حذف الإعلان؟', en: 'Delete this listing?' },
   deleteHint: { ar: 'يُحذف مع صوره ولا يمكن استرجاعه.', en: 'It goes for good, with its photos.' },
+  gone: { ar: 'هذا الإعلان لم يعد متاحًا', en: 'This listing is no longer available' },
   deleted: { ar: 'حُذف الإعلان', en: 'Listing deleted' },
   hidden: { ar: 'مخفي', en: 'Hidden' },
 } as const satisfies Section;

@@ -13,6 +13,9 @@ export const unit = {
 
 export const time = {
   justNow: { ar: 'الآن', en: 'Just now' },
+  yesterday: { ar: 'أمس', en: 'Yesterday' },
+  today: { ar: 'اليوم', en: 'Today' },
+  tomorrow: { ar: 'غدًا', en: 'Tomorrow' },
   minutesAgo: {
     ar: {
       zero: 'الآن',

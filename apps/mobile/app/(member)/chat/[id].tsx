@@ -1,0 +1,1 @@
+export { ThreadPage as default } from '@/pages/ThreadPage';

@@ -1,0 +1,11 @@
+import type { Person } from '@qaris/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api, usePagedQuery, type PagedQuery } from '@/shared/api';
+
+export function usePerson(id: string): UseQueryResult<Person> {
+  return useQuery({ queryKey: ['person', id], queryFn: () => api.getPerson({ id }) });
+}
+
+export function useBlocked(): PagedQuery<Person> {
+  return usePagedQuery(['blocks'], (cursor) => api.listBlocks({ query: { cursor } }));
+}

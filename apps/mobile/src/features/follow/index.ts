@@ -1,0 +1,3 @@
+export * from './api/marks';
+export * from './model/interest';
+export * from './ui/buttons';

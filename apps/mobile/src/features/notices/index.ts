@@ -1,0 +1,3 @@
+export * from './ui/Bell';
+export * from './ui/NoticeBanner';
+export * from './ui/NoticeCard';

@@ -1,0 +1,36 @@
+import type { Notification } from '@qaris/contract';
+import type { ToneName } from '@qaris/tokens';
+import { t } from 'i18next';
+import type { IconName } from '@/shared/ui';
+
+export interface WordedNotice {
+  icon: IconName;
+  tone: ToneName;
+  title: string;
+  detail: string | null;
+  /** The screen that it opens. After `qaris://`, the same path works as a link from outside. */
+  path: string;
+}
+
+export function wordNotice(notice: Notification): WordedNotice {
+  const { refId, listingTitle } = notice;
+  const name = notice.actorName ?? t('chat.deletedAccount');
+  switch (notice.type) {
+    case 'message':
+      return {
+        icon: 'chatbubble',
+        tone: 'cold',
+        title: t('notices.message', { name }),
+        detail: listingTitle,
+        path: `/chat/${refId}`,
+      };
+    case 'followed_post':
+      return {
+        icon: 'pricetag',
+        tone: 'success',
+        title: t('notices.followed_post', { name }),
+        detail: listingTitle ?? t('listing.gone'),
+        path: `/listing/${refId}`,
+      };
+  }
+}

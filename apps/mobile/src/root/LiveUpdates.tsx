@@ -1,0 +1,19 @@
+import { useEffect, type ReactNode } from 'react';
+import type { SavedSession } from '@/entities/session';
+import { useLiveChat } from '@/features/chat';
+import { NoticeBanner } from '@/features/notices';
+import { apiUrl, queryClient, refresh } from '@/shared/api';
+import { useDevice } from '@/shared/device';
+import { goLive, useLiveEvent } from '@/shared/realtime';
+
+/** Holds the account's socket, and applies what it brings. */
+export function LiveUpdates({ token, userId }: SavedSession): ReactNode {
+  const { openSocket } = useDevice();
+  // Asking for the account meets the 401, if that is why the socket was turned away.
+  useEffect(() => goLive(openSocket(apiUrl(), token), () => refresh('me')), [openSocket, token]);
+
+  useLiveChat(userId);
+  useLiveEvent('connect', () => refresh('badges', 'notifications'));
+  useLiveEvent('block:changed', () => void queryClient.invalidateQueries());
+  return <NoticeBanner />;
+}

@@ -1,0 +1,3 @@
+import type { SampleAccountKey } from './accounts';
+
+export type UserIds = Record<SampleAccountKey, string>;
