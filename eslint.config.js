@@ -28,6 +28,7 @@ const LAYERS = {
     ['users', 'notifications'],
     ['auth', 'listings'],
     ['chat', 'following'],
+    ['requests'],
   ],
 };
 

@@ -83,6 +83,8 @@ export class InMemoryServer {
     const conversation = {
       id: randomUUID(),
       listingId: listing.id,
+      requestId: null,
+      request: null,
       listing,
       memberIds: [this.user.id, listing.ownerId],
       other: listing.seller,

@@ -114,6 +114,12 @@ export class Market {
     return person;
   }
 
+  /** A member who has posted in a category, and so hears of its requests. */
+  async provider(categoryId, city, profile = {}) {
+    const person = await this.member({ city, ...profile });
+    return { ...person, listing: await person.post({ categoryId, city }) };
+  }
+
   async connect(person) {
     return { ...person, ...(await connect(this.url, person)) };
   }

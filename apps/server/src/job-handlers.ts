@@ -5,6 +5,8 @@ export function jobHandlers(services: Services): JobHandlers {
   return {
     deleteFiles: ({ uploadIds }) => services.media.deleteFiles(uploadIds),
     tellFollowers: ({ listingId, ownerId }) => services.follows.tellFollowers(listingId, ownerId),
+    tellProviders: ({ requestId }) => services.dispatch.tellProviders(requestId),
+    textProvider: ({ requestId, userId }) => services.requestTexts.send(requestId, userId),
     async tidyUp() {
       await services.notifications.forgetOld();
       await services.media.discardNeverAttached();

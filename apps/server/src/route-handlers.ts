@@ -7,6 +7,7 @@ import { followingHandlers } from './modules/following/routes';
 import { listingHandlers } from './modules/listings/routes';
 import { mediaHandlers } from './modules/media/routes';
 import { notificationHandlers } from './modules/notifications/routes';
+import { requestHandlers } from './modules/requests/routes';
 import { userHandlers } from './modules/users/routes';
 import type { Services } from './services';
 
@@ -24,6 +25,7 @@ export function routeHandlers(services: Services): Handlers<Routes> {
     ...notificationHandlers(services.notifications),
     ...chatHandlers(services.chat, services.inbox),
     ...followingHandlers(services.favorites, services.follows),
+    ...requestHandlers(services),
     ...flowHandlers(services),
   };
 }

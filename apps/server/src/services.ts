@@ -16,6 +16,12 @@ import { Listings } from './modules/listings/service';
 import { MediaLinks } from './modules/media/links';
 import { Media } from './modules/media/service';
 import { Notifications } from './modules/notifications/service';
+import { Board } from './modules/requests/board';
+import { Dispatch } from './modules/requests/dispatch';
+import { Offers } from './modules/requests/offers';
+import { Providers } from './modules/requests/providers';
+import { Requests } from './modules/requests/service';
+import { RequestTexts } from './modules/requests/texts';
 import { Blocks } from './modules/users/blocks';
 import { Users } from './modules/users/service';
 import type { FileStore } from './outside/files/file-store';
@@ -60,6 +66,12 @@ export function createServices(
   const chat = new Chat(db, clock, realtime, media, notifications);
   const favorites = new Favorites(db, clock, catalogue);
   const follows = new Follows(db, clock, links, users, notifications);
+  const providers = new Providers(db, settings.SMS_DAILY_REQUEST_ALERTS > 0);
+  const board = new Board(db, clock, links, providers);
+  const requests = new Requests(db, clock, realtime, quotas, media, users);
+  const offers = new Offers(db, clock, realtime, links, notifications, inbox, providers, requests);
+  const requestTexts = new RequestTexts(db, clock, sms, quotas, settings.SMS_DAILY_REQUEST_ALERTS);
+  const dispatch = new Dispatch(db, clock, notifications, requests, requestTexts);
   return {
     db,
     realtime,
@@ -76,5 +88,11 @@ export function createServices(
     chat,
     favorites,
     follows,
+    providers,
+    board,
+    requests,
+    offers,
+    requestTexts,
+    dispatch,
   };
 }

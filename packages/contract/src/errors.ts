@@ -17,6 +17,7 @@ export const ERRORS = {
   wrong_state: [409, 'That is no longer possible, because the record has changed.'],
   listing_closed: [409, 'This listing is closed, so no new chat can start.'],
   list_full: [409, 'That list is full. Remove something from it first.'],
+  request_not_open: [409, 'This request is no longer open.'],
   too_large: [413, 'The request is too large.'],
   image_too_large: [413, 'A photo may be at most 15 MB and 50 megapixels.'],
   not_an_image: [415, 'The file is not a JPEG or PNG image.'],
@@ -27,6 +28,7 @@ export const ERRORS = {
   too_many_accounts: [429, 'Too many new accounts from this network today.'],
   too_fast: [429, 'Too much at once. Wait a moment.'],
   daily_limit: [429, 'That is the limit for today. Try again tomorrow.'],
+  too_many_open: [429, 'You have five open requests. Close one first.'],
   server_error: [500, 'Something went wrong on our side.'],
   code_not_sent: [502, 'The code could not be sent. Try again.'],
   unavailable: [503, 'The service is briefly unavailable. Try again.'],
@@ -50,6 +52,8 @@ export const FIELD_ERRORS = {
   invalid_email: 'must be an e-mail address',
   unknown_city: 'is not the id of a listed city',
   not_for_category: 'does not belong in this category',
+  in_the_past: 'is in the past',
+  off_map: 'is outside Saudi Arabia',
   unknown_upload: 'must be a photo that this account uploaded in the last seven days',
 } as const;
 

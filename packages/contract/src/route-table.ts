@@ -5,6 +5,9 @@ import { followingRoutes } from './routes/following';
 import { listingRoutes } from './routes/listings';
 import { mediaRoutes } from './routes/media';
 import { notificationRoutes } from './routes/notifications';
+import { offerRoutes } from './routes/offers';
+import { providerRoutes } from './routes/providers';
+import { requestRoutes } from './routes/requests';
 import { serviceRoutes } from './routes/service';
 import { userRoutes } from './routes/users';
 
@@ -19,6 +22,9 @@ export const ROUTES = {
   ...chatRoutes,
   ...followingRoutes,
   ...blockRoutes,
+  ...requestRoutes,
+  ...offerRoutes,
+  ...providerRoutes,
 };
 
 export type Routes = typeof ROUTES;

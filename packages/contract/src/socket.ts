@@ -35,5 +35,6 @@ export interface ServerToClient {
   'message:new': (message: Message) => void;
   'conversation:read': (mark: { conversationId: string; userId: string; seq: number }) => void;
   'notification:new': (notification: Notification) => void;
+  'request:changed': (change: { requestId: string }) => void;
   'block:changed': (change: { userId: string; isBlocked: boolean }) => void;
 }

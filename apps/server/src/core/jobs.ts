@@ -13,6 +13,8 @@ import type { Database, Tx } from './db/database';
 interface JobPayloads {
   deleteFiles: { uploadIds: string[] };
   tellFollowers: { listingId: string; ownerId: string };
+  tellProviders: { requestId: string };
+  textProvider: { requestId: string; userId: string };
   tidyUp: object;
 }
 
@@ -27,8 +29,11 @@ export async function queueJob<Name extends keyof JobPayloads>(
   tx: Tx,
   name: Name,
   payload: JobPayloads[Name],
+  { attempts = 25 } = {},
 ): Promise<void> {
-  await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`.execute(tx);
+  await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, max_attempts => ${attempts})`.execute(
+    tx,
+  );
 }
 
 export async function migrateJobQueue(db: Database): Promise<void> {

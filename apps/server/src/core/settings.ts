@@ -25,6 +25,7 @@ export const Settings = DatabaseSettings.extend({
     .default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SMS_DAILY_CODES: count.default(5000),
+  SMS_DAILY_REQUEST_ALERTS: count.default(0),
 });
 export type Settings = z.output<typeof Settings>;
 

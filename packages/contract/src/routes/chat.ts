@@ -4,6 +4,7 @@ import { Timestamp, Uuid } from '../outputs';
 import { pageOf, PageQuery } from '../paging';
 import type { RouteTable } from '../route';
 import { ListingCard } from './listings';
+import { RequestBrief } from './requests';
 import { Person } from './users';
 
 export const LONGEST_MESSAGE = 2000;
@@ -37,9 +38,11 @@ export type NewMessage = z.output<typeof NewMessage>;
 export const Conversation = z.object({
   id: Uuid,
   listingId: Uuid.nullable(),
+  requestId: Uuid.nullable(),
   memberIds: z.array(Uuid),
   other: Person.nullable().describe('Null once that account is deleted.'),
   listing: ListingCard.nullable().describe('Null once the listing is deleted or hidden.'),
+  request: RequestBrief.nullable(),
   lastMessage: Message.nullable(),
   lastMessageAt: Timestamp,
   unreadCount: z.int(),

@@ -2,8 +2,16 @@ import * as z from 'zod';
 import { Timestamp, Uuid } from '../outputs';
 import { pageOf, PageQuery } from '../paging';
 import type { RouteTable } from '../route';
+import { RequestBrief } from './requests';
 
-const NOTIFICATION_TYPES = ['message', 'followed_post'] as const;
+const NOTIFICATION_TYPES = [
+  'message',
+  'followed_post',
+  'new_request',
+  'request_response',
+  'offer_accepted',
+  'request_matched',
+] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 /** It carries facts and no sentence, so that each reader sees it in their own language. */
@@ -15,6 +23,7 @@ export const Notification = z.object({
   createdAt: Timestamp,
   actorName: z.string().nullable(),
   listingTitle: z.string().nullable(),
+  request: RequestBrief.nullable(),
 });
 export type Notification = z.infer<typeof Notification>;
 

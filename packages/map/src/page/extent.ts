@@ -1,7 +1,8 @@
+import { MAP_BOX } from '@qaris/market';
 import { latLngBounds } from 'leaflet';
 
 /** The box that the data covers. */
-export const BOX = latLngBounds([15.5, 34], [33, 56.5]);
+export const BOX = latLngBounds([MAP_BOX.south, MAP_BOX.west], [MAP_BOX.north, MAP_BOX.east]);
 
 export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 15;

@@ -1,5 +1,11 @@
 import type { Page, PageQuery } from '@qaris/contract';
-import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
+import {
+  sql,
+  type AliasedRawBuilder,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type StringReference,
+} from 'kysely';
 import { invalid } from '../refusal';
 
 /** A row with its place in a list: its sort keys, joined by underscores. */
@@ -32,20 +38,35 @@ export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item):
   return { items: page.items.map(toItem), nextCursor: page.nextCursor };
 }
 
-/** One page of a query, by a column that only grows, highest first. */
-export async function newestFirst<Schema, Table extends keyof Schema, Row>(
+/** One page of a query, by whole-number keys that together are unique. */
+export async function highestFirst<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
-  column: StringReference<Schema, Table>,
+  keys: RawBuilder<unknown>[],
   paging: PageQuery,
 ): Promise<Page<Row>> {
-  const { after, offset, take } = sliceOf(paging);
-  const key = sql.ref<string>(column);
-  const rows = await (after ? query.where(sql<boolean>`${key} < ${after[0]}::bigint`) : query)
-    .select(sql<string>`${key}::text`.as('position'))
-    .orderBy(key, 'desc')
+  const { after, offset, take } = sliceOf(paging, keys.length);
+  const cursor = after && sql.join(after.map((key) => sql`${key}::bigint`));
+  const rows = await (cursor ? query.where(sql<boolean>`(${sql.join(keys)}) < (${cursor})`) : query)
+    .select(positionBy(keys))
+    .orderBy(descending(keys))
     .offset(offset)
     .limit(take)
-    .$castTo<Row & Positioned>()
     .execute();
   return toPage(rows as (Row & Positioned)[], paging);
+}
+
+export function newestFirst<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  seq: StringReference<Schema, Table>,
+  paging: PageQuery,
+): Promise<Page<Row>> {
+  return highestFirst(query, [sql.ref(seq)], paging);
+}
+
+export function positionBy(keys: RawBuilder<unknown>[]): AliasedRawBuilder<string, 'position'> {
+  return sql<string>`concat_ws('_', ${sql.join(keys)})`.as('position');
+}
+
+export function descending(keys: RawBuilder<unknown>[]): RawBuilder<unknown> {
+  return sql.join(keys.map((key) => sql`${key} desc`));
 }

@@ -8,7 +8,9 @@ import type {
   ListingType,
   Money,
   RatePeriod,
+  RequestType,
   Specs,
+  TempClass,
 } from '@qaris/market';
 import type { Generated, GeneratedAlways } from 'kysely';
 
@@ -76,6 +78,7 @@ export interface Tables {
   conversations: {
     id: Generated<string>;
     listingId: string | null;
+    requestId: string | null;
     visitorId: string | null;
     lastSeq: Generated<number>;
     lastMessageAt: Instant;
@@ -119,6 +122,55 @@ export interface Tables {
     followerId: string;
     sellerId: string;
     seq: GeneratedAlways<BigInteger>;
+    createdAt: Instant;
+  };
+  postingHistory: { userId: string; categoryId: CategoryId; city: string };
+  providers: {
+    userId: string;
+    kinds: Generated<RequestType[]>;
+    baseLat: number | null;
+    baseLng: number | null;
+    isOnDuty: Generated<boolean>;
+    wantsSms: Generated<boolean>;
+  };
+  requests: {
+    id: string;
+    seq: GeneratedAlways<BigInteger>;
+    ownerId: string;
+    clientId: string | null;
+    type: RequestType;
+    status: Generated<'open' | 'matched' | 'closed'>;
+    isHidden: Generated<boolean>;
+    originCity: string;
+    destination: string | null;
+    tempClass: TempClass | null;
+    pickupDate: string | null;
+    tons: number | null;
+    cargo: string | null;
+    note: string;
+    isLoaded: boolean | null;
+    unitBrand: string | null;
+    alarmCode: string | null;
+    photoId: string | null;
+    lat: number | null;
+    lng: number | null;
+    roughLat: number;
+    roughLng: number;
+    notifiedCount: number | null;
+    acceptedId: string | null;
+    createdAt: Instant;
+    expiresAt: Instant;
+  };
+  offers: {
+    id: Generated<string>;
+    seq: GeneratedAlways<BigInteger>;
+    requestId: string;
+    responderId: string;
+    conversationId: string;
+    priceSar: Money | null;
+    arrivalMinutes: number | null;
+    note: string | null;
+    distanceKm: number;
     createdAt: Instant;
   };
   categoryCounts: { categoryId: CategoryId; activeCount: number };

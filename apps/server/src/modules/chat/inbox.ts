@@ -32,15 +32,14 @@ export class Inbox {
     if (ownerId === userId) throw new Refusal('own_content');
     const existing = await repository.findAbout(this.db, { listingId }, userId);
     if (!existing && status !== 'active') throw new Refusal('listing_closed');
-    return this.get(
-      userId,
-      existing?.id ??
-        (await this.db.transact((tx) => this.open(tx, { listingId }, ownerId, userId))),
+    const id = await this.db.transact((tx) =>
+      repository.ensureConversation(tx, { listingId }, ownerId, userId, this.clock.now()),
     );
+    return this.get(userId, id);
   }
 
-  open(tx: Tx, subject: repository.Subject, ownerId: string, visitorId: string): Promise<string> {
-    return repository.ensureConversation(tx, subject, ownerId, visitorId, this.clock.now());
+  openAboutRequest(tx: Tx, requestId: string, ownerId: string, visitorId: string): Promise<string> {
+    return repository.ensureConversation(tx, { requestId }, ownerId, visitorId, this.clock.now());
   }
 
   private async complete(

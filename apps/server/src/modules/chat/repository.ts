@@ -6,14 +6,17 @@ import { newestFirst } from '../../core/db/paging';
 import type { Tables } from '../../core/db/tables';
 import { PERSON_COLUMNS, type PersonRow } from '../users/person';
 import { noBlockBetween } from '../visibility/conditions';
+import { requestBrief } from '../visibility/subjects';
 import type { MessageRow } from './messages';
 
-export type Subject = { listingId: string };
+export type Subject = { listingId: string } | { requestId: string };
 
 export type ConversationRow = Pick<
   Conversation,
   | 'id'
   | 'listingId'
+  | 'requestId'
+  | 'request'
   | 'lastMessageAt'
   | 'unreadCount'
   | 'otherReadSeq'
@@ -38,7 +41,9 @@ function conversationsOf(
     .select([
       'conversations.id',
       'listingId',
+      'requestId',
       'lastMessageAt',
+      requestBrief(userId, 'requestId').as('request'),
       ...PERSON_COLUMNS,
       sql<number>`coalesce(theirs.read_seq, 0)`.as('otherReadSeq'),
       sql<number>`(select count(*)::int from messages where conversation_id = conversations.id
@@ -114,9 +119,13 @@ export async function ensureConversation(
     .executeTakeFirst();
   if (!created) return (await findAbout(tx, subject, visitorId))!.id;
 
+  // An offer is itself something said, so its chat is in both inboxes from the start.
+  const inboxSeq = 'requestId' in subject ? sql<string>`nextval('inbox_order')` : null;
   await tx
     .insertInto('conversationMembers')
-    .values([ownerId, visitorId].map((userId) => ({ conversationId: created.id, userId })))
+    .values(
+      [ownerId, visitorId].map((userId) => ({ conversationId: created.id, userId, inboxSeq })),
+    )
     .execute();
   return created.id;
 }

@@ -94,7 +94,10 @@ export class Chat {
     });
   }
 
-  private announce(message: Message, { recipientId, senderName, listingTitle }: Stored): void {
+  private announce(
+    message: Message,
+    { recipientId, senderName, listingTitle, request }: Stored,
+  ): void {
     const { id, conversationId, senderId, createdAt } = message;
     this.realtime.tell([senderId, recipientId], 'message:new', message);
     this.realtime.tell([recipientId], 'notification:new', {
@@ -105,6 +108,7 @@ export class Chat {
       createdAt,
       actorName: senderName,
       listingTitle,
+      request,
     });
   }
 }

@@ -1,8 +1,10 @@
+import type { Notification } from '@qaris/contract';
 import type { Instant } from '@qaris/market';
 import { sql } from 'kysely';
 import { prepared, type Slots } from '../../core/db/prepared';
 import { upsertMessageNotice } from '../notifications/repository';
-import { noBlockBetween, readableBy } from '../visibility/conditions';
+import { noBlockBetween } from '../visibility/conditions';
+import { listingTitle, requestBrief } from '../visibility/subjects';
 import type { MessageRow } from './messages';
 
 interface Input {
@@ -15,10 +17,9 @@ interface Input {
   now: Instant;
 }
 
-export interface Stored extends MessageRow {
+export interface Stored extends MessageRow, Pick<Notification, 'listingTitle' | 'request'> {
   recipientId: string;
   senderName: string;
-  listingTitle: string | null;
 }
 
 /**
@@ -40,7 +41,7 @@ export const storeMessage = prepared((_, input: Slots<Input>) => {
       update conversations set last_seq = last_seq + 1, last_message_at = ${now}
       from recipient
       where id = ${conversationId} and ${noBlockBetween(senderId, 'recipient.userId')} and not exists (table earlier)
-      returning id, last_seq, listing_id
+      returning id, last_seq, listing_id, request_id
     ), stored as (
       insert into messages (id, conversation_id, seq, sender_id, client_id, text, image_id, created_at)
       select ${id}, id, last_seq, ${senderId}, ${clientId}, ${text}, ${imageId}, ${now} from numbered
@@ -57,6 +58,7 @@ export const storeMessage = prepared((_, input: Slots<Input>) => {
     select message.id, conversation_id, message.seq, sender_id, client_id, text, image_id, is_hidden, message.created_at,
       recipient.user_id as recipient_id,
       (select display_name from users where id = ${senderId}) as sender_name,
-      (select title from listings, numbered where listings.id = listing_id and ${readableBy(null)}) as listing_title
-    from (table stored union all table earlier) as message, recipient`;
+      ${listingTitle(null, 'numbered.listingId')} as listing_title,
+      ${requestBrief(null, 'numbered.requestId')} as request
+    from (table stored union all table earlier) as message, recipient left join numbered on true`;
 });

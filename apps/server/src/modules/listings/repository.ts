@@ -33,6 +33,18 @@ export async function insertListing(
   await tx.insertInto('listings').values(listing).execute();
 }
 
+export async function recordPosting(
+  tx: Tx,
+  userId: string,
+  { categoryId, city }: ListingInput,
+): Promise<void> {
+  await tx
+    .insertInto('postingHistory')
+    .values({ userId, categoryId, city })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 export function findByDraft(
   tx: Tx,
   ownerId: string,

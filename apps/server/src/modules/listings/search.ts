@@ -2,7 +2,7 @@ import { PAGE_SIZE, type ListingSearch, type ListingSort, type Page } from '@qar
 import { sql, type RawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../core/db/database';
-import { sliceOf, toPage, type Positioned } from '../../core/db/paging';
+import { descending, positionBy, sliceOf, toPage, type Positioned } from '../../core/db/paging';
 import { prepared, type Slots, type Statement } from '../../core/db/prepared';
 import { listedFor } from '../visibility/conditions';
 import { CARD_COLUMNS, type CardRow } from './cards';
@@ -73,7 +73,7 @@ export async function searchListings(
 
 function statementFor(shape: Shape): Statement<Input, Row> {
   const keys = SORT_KEYS[shape.sort].map((key) => sql.ref(`listings.${key}`));
-  const order = sql.join(keys.map((key) => sql`${key} desc`));
+  const order = descending(keys);
   const isCommon =
     shape.take === PAGE_SIZE + 1 && shape.used.every((name) => INDEXED.includes(name));
 
@@ -81,7 +81,7 @@ function statementFor(shape: Shape): Statement<Input, Row> {
     (db, slots: Slots<Input>) =>
       db
         .selectFrom('listings')
-        .select([...CARD_COLUMNS, sql<string>`concat_ws('_', ${sql.join(keys)})`.as('position')])
+        .select([...CARD_COLUMNS, positionBy(keys)])
         // Choosing the page by its keys alone spares reading the rows that it skips or sorts.
         .where(
           sql<boolean>`seq = any(array(

@@ -32,6 +32,7 @@ export class Listings {
 
       const id = randomUUID();
       const now = this.clock.now();
+      await repository.recordPosting(tx, ownerId, input);
       await repository.insertListing(tx, {
         ...repository.contentColumns(input),
         id,
@@ -90,6 +91,7 @@ export class Listings {
   }
 
   private async rewrite(tx: Tx, ownerId: string, id: string, input: ListingInput): Promise<void> {
+    await repository.recordPosting(tx, ownerId, input);
     await repository.updateListing(tx, id, {
       ...repository.contentColumns(input),
       photoIds: await this.setPhotos(tx, ownerId, id, input.photos),

@@ -4,7 +4,8 @@ import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from '
 import type { Db, Tx } from '../../core/db/database';
 import { newestFirst } from '../../core/db/paging';
 import type { Tables } from '../../core/db/tables';
-import { noBlockBetween, readableBy } from '../visibility/conditions';
+import { noBlockBetween } from '../visibility/conditions';
+import { listingTitle, requestBrief } from '../visibility/subjects';
 
 export interface Notice {
   type: NotificationType;
@@ -66,12 +67,8 @@ function shownTo(
         .select('displayName')
         .whereRef('users.id', '=', 'actorId')
         .as('actorName'),
-      eb
-        .selectFrom('listings')
-        .select('title')
-        .whereRef('listings.id', '=', 'listingId')
-        .where(readableBy(userId))
-        .as('listingTitle'),
+      listingTitle(userId, 'notifications.listingId').as('listingTitle'),
+      requestBrief(userId, 'refId').as('request'),
     ])
     .where('userId', '=', userId)
     .where((eb) => eb.or([eb('actorId', 'is', null), noBlockBetween(userId, 'actorId')]));

@@ -17,12 +17,12 @@ export class Notifications {
     private readonly realtime: Realtime,
   ) {}
 
-  /** Stores the notice for each reader, and shows it in their open apps once that is committed. */
+  /** Stores the notice for each reader, and shows it in their open apps once committed. Returns who was told. */
   async tell(
     tx: Tx,
     readers: string[] | repository.Readers,
     notice: repository.Notice,
-  ): Promise<void> {
+  ): Promise<string[]> {
     const id = randomUUID();
     const query = Array.isArray(readers) ? sql`unnest(${readers}::uuid[])` : readers;
     const userIds = await repository.insertFor(tx, query, {
@@ -32,6 +32,7 @@ export class Notifications {
     });
     const shown = userIds[0] && (await repository.findRecent(tx, userIds[0], id));
     if (shown) afterCommit(tx, () => this.realtime.tell(userIds, 'notification:new', shown));
+    return userIds;
   }
 
   /** The same for a job, which may run a second time. */

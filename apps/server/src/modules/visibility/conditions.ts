@@ -33,3 +33,8 @@ export function readableBy(viewerId: ViewerId): RawBuilder<boolean> {
 export function personVisibleTo(viewerId: ViewerId): RawBuilder<boolean> {
   return sql`(users.id = ${viewerId} or users.status = 'active' and ${noBlockBetween(viewerId, 'users.id')})`;
 }
+
+export function requestVisibleTo(viewerId: ViewerId): RawBuilder<boolean> {
+  return sql`((not requests.is_hidden or requests.owner_id = ${viewerId})
+    and exists(select from users where users.id = requests.owner_id and ${personVisibleTo(viewerId)}))`;
+}
