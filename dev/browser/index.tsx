@@ -5,10 +5,12 @@ import { QarisApp } from '@/root/QarisApp';
 import type { Device } from '@/shared/device';
 import phoneConfig from '../../apps/mobile/app.json';
 import { PhoneFrame } from './PhoneFrame';
+import { DatePicker } from './stand-ins/DatePicker';
 import { draftPhotos, readBlob } from './stand-ins/draft-photos';
 import { localPush } from './stand-ins/local-push';
 import { Pager } from './stand-ins/Pager';
 import { secureStore } from './stand-ins/secure-store';
+import { WebView } from './stand-ins/WebView';
 
 declare global {
   /** Set by a browser test, which runs one build against many servers. */
@@ -24,6 +26,8 @@ const device: Device = {
   draftPhotos,
   filePart: readBlob,
   Pager,
+  WebView,
+  DatePicker,
   ...localPush,
 };
 

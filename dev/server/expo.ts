@@ -1,6 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
+// The app bundles the map's page, which this import builds.
+import '@qaris/map/build';
 import type * as LanNetwork from 'lan-network';
 
 const load = createRequire(import.meta.url);

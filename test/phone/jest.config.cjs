@@ -4,7 +4,10 @@ const project = (platform) => ({
   rootDir: `${__dirname}/../..`,
   roots: ['<rootDir>/test/phone'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/support/native-modules.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
+  moduleNameMapper: {
+    '\\.html$': '<rootDir>/apps/mobile/assets/brand/badge.png',
+    '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+  },
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',

@@ -5,6 +5,7 @@ import { SAMPLE_ACCOUNTS } from './accounts';
 import { addChats } from './chats';
 import { SAMPLE_LISTINGS } from './listings';
 import { drawPicture } from './pictures';
+import { addRequests } from './requests';
 import type { UserIds } from './sample-ids';
 import { sampleUser } from './users';
 
@@ -13,6 +14,7 @@ export async function addSamples(app: DevApp): Promise<void> {
   if (await app.services.db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return;
   const userIds = await addAccounts(app);
   await addListings(app, userIds);
+  await addRequests(app, userIds);
   await addChats(app, userIds);
   app.clock.shift = 0;
 }

@@ -4,7 +4,9 @@ import { Platform } from 'react-native';
 import type { Device } from '@/shared/device';
 import { openSocket } from '@/shared/realtime';
 import { draftPhotos } from './draft-photos';
+import { NativeDatePicker } from './NativeDatePicker';
 import { NativePager } from './NativePager';
+import { NativeWebView } from './NativeWebView';
 
 export const nativeDevice: Device = {
   platform: Platform.OS === 'ios' ? 'ios' : 'android',
@@ -19,4 +21,6 @@ export const nativeDevice: Device = {
   filePart: (uri) => Promise.resolve({ uri, name: 'photo', type: 'image/jpeg' } as unknown as Blob),
   openSocket,
   Pager: NativePager,
+  WebView: NativeWebView,
+  DatePicker: NativeDatePicker,
 };

@@ -58,6 +58,11 @@ export function AccountPage(): ReactNode {
               label={t('saved.title')}
               onPress={() => router.push('/saved')}
             />
+            <MenuRow
+              icon="flash-outline"
+              label={t('provider.title')}
+              onPress={() => router.push('/provider')}
+            />
           </Menu>
         )}
         <Menu title={t('account.settings')}>

@@ -5,15 +5,29 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Price } from '@/entities/listing';
+import { REQUEST_LOOKS, requestLine } from '@/entities/request';
 import { Column, Icon, Notice, Pill, Row, Text, Touchable } from '@/shared/ui';
 
-export function subjectLine({ listing }: Conversation): string {
+export function subjectLine({ listing, request, requestId }: Conversation): string {
+  if (requestId) return request ? requestLine(request) : t('request.gone');
   return listing?.title ?? t('listing.gone');
 }
 
 /** What a thread is about, pinned above it. */
 export function ChatSubject({ conversation }: { conversation: Conversation }): ReactNode {
-  const { listing } = conversation;
+  const { listing, request, requestId } = conversation;
+  if (request)
+    return (
+      <Notice
+        icon={REQUEST_LOOKS[request.type].icon}
+        tone="cold"
+        text={subjectLine(conversation)}
+        action={{
+          label: t('request.details'),
+          onPress: () => router.push(`/request/${requestId}`),
+        }}
+      />
+    );
   if (!listing) return <Notice icon="eye-off-outline" text={subjectLine(conversation)} />;
   return (
     <Touchable role="link" onPress={() => router.push(`/listing/${listing.id}`)}>

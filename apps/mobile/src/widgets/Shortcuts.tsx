@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CategoryCircle } from '@/entities/listing';
 import { useInterest } from '@/features/follow';
+import { QuickRequestButtons } from '@/features/post-request';
 import { nameOf, useT } from '@/shared/i18n';
 import { ChipRow, Column, Icon, Text, Touchable, useFieldBox } from '@/shared/ui';
 
@@ -40,6 +41,7 @@ export function Shortcuts(): ReactNode {
           />
         ))}
       </ChipRow>
+      <QuickRequestButtons />
       <Text role="heading" size="heading">
         {t('home.latest')}
       </Text>

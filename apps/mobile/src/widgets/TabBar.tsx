@@ -11,6 +11,7 @@ import { Badge, Icon, Text, Touchable } from '@/shared/ui';
 const TABS = [
   { route: 'index', name: 'home', icon: 'home' },
   { route: 'categories', name: 'categories', icon: 'grid' },
+  { route: 'requests', name: 'requests', icon: 'flash' },
   { route: 'chats', name: 'chats', icon: 'chatbubbles' },
   { route: 'account', name: 'account', icon: 'person' },
 ] as const;

@@ -1,5 +1,5 @@
 import type { Notification } from '@qaris/contract';
-import { createContext, use, type ComponentType, type ReactElement } from 'react';
+import { createContext, use, type ComponentType, type ReactElement, type Ref } from 'react';
 import type { LiveSocket } from '../realtime/socket';
 
 export interface SecureStore {
@@ -30,6 +30,28 @@ export interface PagerProps {
   children: ReactElement[];
 }
 
+export interface WebViewHandle {
+  postMessage(text: string): void;
+}
+
+export interface WebViewProps {
+  uri: string;
+  title: string;
+  ref?: Ref<WebViewHandle>;
+  onMessage?: (text: string) => void;
+  /** Called after each page, redirects included. */
+  onLoad?: () => void;
+}
+
+/** Days are Riyadh's, as YYYY-MM-DD. */
+export interface DatePickerProps {
+  label: string;
+  day: string;
+  earliest: string;
+  onChange: (day: string) => void;
+  onDismiss: () => void;
+}
+
 /** What differs between a phone and anything else that runs the app. An entry point hands it in. */
 export interface Device {
   platform: 'ios' | 'android';
@@ -41,6 +63,8 @@ export interface Device {
   openSocket: (url: string, token: string) => LiveSocket;
   push?: PushChannel;
   Pager: ComponentType<PagerProps>;
+  WebView: ComponentType<WebViewProps>;
+  DatePicker: ComponentType<DatePickerProps>;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

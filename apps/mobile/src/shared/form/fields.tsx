@@ -65,9 +65,9 @@ export function FormToggle({
 
 export function FormCity({
   name,
-  offersAll,
+  noneLabel,
   ...field
-}: Partial<FieldProps> & { name: string; offersAll?: boolean }): ReactNode {
+}: Partial<FieldProps> & { name: string; noneLabel?: string }): ReactNode {
   const t = useT();
   const { value, onChange, error } = useField<string>(name);
   const [isChoosing, setIsChoosing] = useState(false);
@@ -77,7 +77,7 @@ export function FormCity({
         label={t('city.label')}
         icon="location-outline"
         value={value ? cityName(value) : undefined}
-        placeholder={t(offersAll ? 'city.all' : 'city.choose')}
+        placeholder={noneLabel ?? t('city.choose')}
         error={error}
         onPress={() => setIsChoosing(true)}
         {...field}
@@ -85,7 +85,7 @@ export function FormCity({
       {isChoosing && (
         <CitySheet
           value={value ?? ''}
-          offersAll={offersAll}
+          noneLabel={noneLabel}
           onChange={onChange}
           onClose={() => setIsChoosing(false)}
         />

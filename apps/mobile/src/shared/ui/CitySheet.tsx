@@ -14,17 +14,18 @@ import { Touchable } from './Touchable';
 interface Props {
   /** A city's id, or an empty string for none. */
   value: string;
-  offersAll?: boolean;
+  /** Offers "no city" as the first choice, under this name. */
+  noneLabel?: string;
   onChange: (cityId: string) => void;
   onClose: () => void;
 }
 
-export function CitySheet({ value, offersAll, onChange, onClose }: Props): ReactNode {
+export function CitySheet({ value, noneLabel, onChange, onClose }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
   const [typed, setTyped] = useState('');
   const options = [
-    ...(offersAll && !typed ? [{ id: '', name: t('city.all'), region: '' }] : []),
+    ...(noneLabel && !typed ? [{ id: '', name: noneLabel, region: '' }] : []),
     ...findCities(typed).map((city) => ({
       id: city.id,
       name: nameOf(city),
@@ -33,7 +34,7 @@ export function CitySheet({ value, offersAll, onChange, onClose }: Props): React
   ];
 
   return (
-    <Sheet title={t('city.choose')} onClose={onClose} holdsList>
+    <Sheet title={t('city.choose')} onClose={onClose} isTall>
       <View style={styles.search}>
         <SearchBox
           label={t('city.search')}

@@ -82,7 +82,7 @@ export function PickerField({
         onPress={onPress}
         style={useFieldBox(Boolean(field.error))}
       >
-        <Icon name={icon} size={18} ink="textFaint" />
+        {!field.fills && <Icon name={icon} size={18} ink="textFaint" />}
         <Text ink={value ? 'text' : 'textFaint'} numberOfLines={1} style={{ flex: 1 }}>
           {value ?? placeholder}
         </Text>

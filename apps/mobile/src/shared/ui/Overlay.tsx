@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme';
 import { Directed } from './layout';
+import { ToastHost } from './ToastHost';
 
 interface Props {
   label: string;
@@ -32,6 +33,8 @@ export function Overlay({ label, place, onClose, children }: Props): ReactNode {
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           {children}
         </KeyboardAvoidingView>
+        {/* A modal covers the app's own toast. */}
+        <ToastHost />
       </Directed>
     </Modal>
   );

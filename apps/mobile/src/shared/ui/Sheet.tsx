@@ -13,24 +13,24 @@ interface Props {
   title: string;
   onClose: () => void;
   actions?: ReactNode;
-  /** Fills the screen, and leaves the scrolling to a list inside it. */
-  holdsList?: boolean;
+  /** Fills the screen, and leaves any scrolling to its content. */
+  isTall?: boolean;
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, actions, holdsList, children }: Props): ReactNode {
+export function Sheet({ title, onClose, actions, isTall, children }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
   return (
     <Overlay label={title} place="flex-end" onClose={onClose}>
-      <View style={[styles.sheet, holdsList && styles.tall]}>
+      <View style={[styles.sheet, isTall && styles.tall]}>
         <Row style={styles.header}>
           <Text role="heading" size="heading" style={styles.tall}>
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
-        {holdsList ? children : <Body>{children}</Body>}
+        {isTall ? children : <Body>{children}</Body>}
         {actions && <ActionBar>{actions}</ActionBar>}
       </View>
     </Overlay>

@@ -12,17 +12,19 @@ export interface ToggleProps {
   hint?: string;
   error?: string;
   isOn: boolean;
+  isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
 /** A switch whose whole row is the target. It is drawn here, because the system's follows only the system's direction. */
-export function Toggle({ label, hint, error, isOn, onChange }: ToggleProps): ReactNode {
+export function Toggle({ label, hint, error, isOn, isDisabled, onChange }: ToggleProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
+      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
       style={[useFieldBox(Boolean(error)), styles.row]}
     >
@@ -34,7 +36,7 @@ export function Toggle({ label, hint, error, isOn, onChange }: ToggleProps): Rea
           </Text>
         )}
       </Column>
-      <View style={[styles.track, isOn && styles.trackOn]}>
+      <View style={[styles.track, isOn && styles.trackOn, isDisabled && styles.fixed]}>
         <View style={styles.thumb} />
       </View>
     </Touchable>
@@ -51,5 +53,6 @@ const useStyles = styleHook((colors) => ({
     backgroundColor: colors.outline,
   },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.action },
+  fixed: { opacity: 0.45 },
   thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.onAction },
 }));

@@ -20,6 +20,7 @@ export * from './Menu';
 export * from './Notice';
 export * from './Overlay';
 export * from './PagedList';
+export * from './PhotoButton';
 export * from './PhotoSourceSheet';
 export * from './PhotoViewer';
 export * from './Pill';

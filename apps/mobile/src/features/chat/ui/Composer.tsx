@@ -33,17 +33,19 @@ export function Composer({ conversation, isNew, onSend }: Props): ReactNode {
   const obstacle = useObstacle(conversation);
   const text = tidyText(typed);
   const isTooLong = text.length > LONGEST_MESSAGE;
-  const isService = (conversation.listing?.dealKind ?? 'service') === 'service';
+  const isService = conversation.listing?.dealKind === 'service';
 
   function notice(): ReactNode {
     if (obstacle) return <Notice tone="warning" text={obstacle} />;
     if (isTooLong)
       return <Notice tone="danger" text={t('fieldError.too_long', { max: LONGEST_MESSAGE })} />;
-    const openers = [
-      t('chat.stillAvailable'),
-      t('chat.bestPrice'),
-      t(isService ? 'chat.whenFree' : 'chat.whereToSee'),
-    ];
+    const openers = conversation.listing
+      ? [
+          t('chat.stillAvailable'),
+          t('chat.bestPrice'),
+          t(isService ? 'chat.whenFree' : 'chat.whereToSee'),
+        ]
+      : [t('chat.anyDetails'), t('chat.whenFree')];
     return (
       isNew && (
         <ChipRow>

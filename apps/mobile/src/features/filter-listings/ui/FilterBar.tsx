@@ -45,7 +45,7 @@ export function FilterBar({
       {open === 'all' && <FilterSheet filters={filters} onChange={onChange} onClose={close} />}
       {open === 'city' && (
         <CitySheet
-          offersAll
+          noneLabel={t('city.all')}
           value={filters.city ?? ''}
           onChange={(city) => onChange({ city })}
           onClose={close}

@@ -75,7 +75,7 @@ export function FilterSheet({ filters, onChange, onClose }: Props): ReactNode {
           dealKind={dealKindOf({ categoryId, dealKind })}
           isClearable
         />
-        <FormCity name="city" offersAll />
+        <FormCity name="city" noneLabel={t('city.all')} />
         <Row gap="md" align="flex-start">
           <FormAmount fills name="minPrice" label={t('search.minPrice')} />
           <FormAmount fills name="maxPrice" label={t('search.maxPrice')} />

@@ -1,6 +1,7 @@
 import type { Notification } from '@qaris/contract';
 import type { ToneName } from '@qaris/tokens';
 import { t } from 'i18next';
+import { REQUEST_LOOKS, requestLine } from '@/entities/request';
 import type { IconName } from '@/shared/ui';
 
 export interface WordedNotice {
@@ -13,7 +14,7 @@ export interface WordedNotice {
 }
 
 export function wordNotice(notice: Notification): WordedNotice {
-  const { refId, listingTitle } = notice;
+  const { refId, listingTitle, request } = notice;
   const name = notice.actorName ?? t('chat.deletedAccount');
   switch (notice.type) {
     case 'message':
@@ -23,6 +24,16 @@ export function wordNotice(notice: Notification): WordedNotice {
         title: t('notices.message', { name }),
         detail: listingTitle,
         path: `/chat/${refId}`,
+      };
+    case 'new_request':
+    case 'request_response':
+    case 'offer_accepted':
+    case 'request_matched':
+      return {
+        ...REQUEST_LOOKS[request?.type ?? 'transport'],
+        title: t(`notices.${notice.type}`, { name }),
+        detail: request ? requestLine(request) : t('request.gone'),
+        path: `/request/${refId}`,
       };
     case 'followed_post':
       return {

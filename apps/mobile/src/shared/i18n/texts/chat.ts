@@ -32,6 +32,7 @@ export const chat = {
   stillAvailable: { ar: 'السلام عليكم، هل العرض متاح؟', en: 'Hello, is this still available?' },
   bestPrice: { ar: 'كم آخر سعر؟', en: 'What is your best price?' },
   whereToSee: { ar: 'وين الموقع للمعاينة؟', en: 'Where can I see it?' },
+  anyDetails: { ar: 'السلام عليكم، ممكن تفاصيل أكثر؟', en: 'Hello, can you tell me more?' },
   whenFree: { ar: 'متى أقرب موعد؟', en: 'When is the earliest time?' },
 } as const satisfies Section;
 
@@ -45,5 +46,9 @@ export const notices = {
     en: 'Messages and news from sellers you follow arrive here.',
   },
   message: { ar: 'رسالة من {{name}}', en: 'Message from {{name}}' },
+  new_request: { ar: 'طلب جديد قريب منك', en: 'New request near you' },
+  request_response: { ar: 'عرض من {{name}} على طلبك', en: 'Offer from {{name}} on your request' },
+  offer_accepted: { ar: 'قُبل عرضك', en: 'Your offer was accepted' },
+  request_matched: { ar: 'اختار صاحب الطلب عرضًا آخر', en: 'Another offer was chosen' },
   followed_post: { ar: 'إعلان جديد من {{name}}', en: 'New listing from {{name}}' },
 } as const satisfies Section;

@@ -41,6 +41,7 @@ export const common = {
 export const tabs = {
   home: { ar: 'الرئيسية', en: 'Home' },
   categories: { ar: 'الأقسام', en: 'Categories' },
+  requests: { ar: 'الطلبات', en: 'Requests' },
   chats: { ar: 'المحادثات', en: 'Chats' },
   account: { ar: 'حسابي', en: 'Account' },
 } as const satisfies Section;

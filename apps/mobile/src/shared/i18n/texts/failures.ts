@@ -94,6 +94,15 @@ export const failure = {
     ar: 'الخدمة متوقفة مؤقتًا. حاول بعد قليل.',
     en: 'Qaris is briefly unavailable. Try again shortly.',
   },
+  request_not_open: { ar: 'هذا الطلب لم يعد مفتوحًا.', en: 'This request is no longer open.' },
+  too_many_open: {
+    ar: 'عندك خمسة طلبات مفتوحة. أغلق واحدًا أولًا.',
+    en: 'You have five open requests. Close one first.',
+  },
+  no_location: {
+    ar: 'تعذّر تحديد موقعك. ضع دبوسًا على الخريطة أو اختر المدينة.',
+    en: 'Your location is not available. Set a pin on the map, or choose the city.',
+  },
 } as const satisfies Section<FailureCode>;
 
 export const fieldError = {
@@ -120,5 +129,7 @@ export const fieldError = {
   invalid_email: { ar: 'اكتب بريدًا إلكترونيًا صحيحًا', en: 'Enter a valid e-mail address' },
   unknown_city: { ar: 'اختر مدينة من القائمة', en: 'Choose a city from the list' },
   not_for_category: { ar: 'لا يناسب هذا القسم', en: 'This does not fit the category' },
+  in_the_past: { ar: 'هذا التاريخ مضى', en: 'That date has passed' },
+  off_map: { ar: 'الموقع خارج المملكة', en: 'That is outside Saudi Arabia' },
   unknown_upload: { ar: 'أعد رفع الصورة', en: 'Upload the photo again' },
 } as const satisfies Section<FieldErrorCode>;

@@ -5,5 +5,7 @@ export * from './failures';
 export * from './finding';
 export * from './listings';
 export * from './measures';
+export * from './offers';
 export * from './people';
 export * from './posting';
+export * from './requests';

@@ -1,0 +1,55 @@
+import type { BoardQuery, OfferSort, QuickRequest, RequestResponse } from '@qaris/contract';
+import { SECOND } from '@qaris/market';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { api, queryClient, usePagedQuery, type PagedQuery } from '@/shared/api';
+
+export const REQUEST_LISTS = ['nearby', 'mine', 'answered'] as const;
+export type RequestList = (typeof REQUEST_LISTS)[number];
+export type BoardFilters = Pick<BoardQuery, 'type' | 'city'>;
+
+export function useRequests(list: RequestList, filters: BoardFilters): PagedQuery<QuickRequest> {
+  const load = {
+    nearby: api.listRequests,
+    mine: api.listOwnRequests,
+    answered: api.listAnsweredRequests,
+  }[list];
+  return usePagedQuery(['requests', list, filters], (cursor) =>
+    load({ query: { ...filters, cursor } }),
+  );
+}
+
+export function useRequest(id: string, viewerId: string): UseQueryResult<QuickRequest> {
+  return useQuery({
+    queryKey: ['requests', id],
+    queryFn: () => api.getRequest({ id }),
+    // The count follows the post by a moment, and its event can outrun this screen.
+    refetchInterval: ({ state: { data } }) =>
+      data?.ownerId === viewerId && data.notifiedCount === null && SECOND,
+  });
+}
+
+export function useOffers(id: string, sort: OfferSort = 'nearest'): PagedQuery<RequestResponse> {
+  return usePagedQuery(['requests', id, 'offers', sort], (cursor) =>
+    api.listOffers({ id, query: { sort, cursor } }),
+  );
+}
+
+/** A change to a request or an offer. It stays pending until the screen shows the result. */
+export function useRequestChange<Result, Input = void>(
+  change: (input: Input) => Promise<Result>,
+  onSuccess?: (result: Result) => void,
+): UseMutationResult<Result, Error, Input> {
+  return useMutation({
+    mutationFn: change,
+    onSuccess,
+    onSettled(_, error) {
+      const reloaded = queryClient.invalidateQueries({ queryKey: ['requests'] });
+      return error ? undefined : reloaded;
+    },
+  });
+}

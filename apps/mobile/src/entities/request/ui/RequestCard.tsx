@@ -1,0 +1,58 @@
+import type { QuickRequest } from '@qaris/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { cityName, dayName, factLine, measure, timeAgo, useT } from '@/shared/i18n';
+import { Card, Column, Icon, RouteLine, Row, Text } from '@/shared/ui';
+import { distanceText } from '../model/wording';
+import { RequestPills } from './RequestPills';
+
+export function RequestCard({
+  request,
+  isOwn,
+}: {
+  request: QuickRequest;
+  isOwn: boolean;
+}): ReactNode {
+  const t = useT();
+  const { originCity, destination, pickupDate, tons, cargo, note, distanceKm, responseCount } =
+    request;
+  const needsAnswer = isOwn && request.status === 'open' && responseCount > 0;
+  return (
+    <Card
+      tone={needsAnswer ? 'brand' : undefined}
+      onPress={() => router.push(`/request/${request.id}`)}
+    >
+      <Row spreads align="flex-start">
+        <RequestPills request={request} />
+        <Text size="caption" ink="textFaint">
+          {timeAgo(request.createdAt)}
+        </Text>
+      </Row>
+      {destination ? (
+        <RouteLine stops={[cityName(originCity), cityName(destination)]} />
+      ) : (
+        <Text weight="semibold" numberOfLines={2} isQuoted>
+          {note}
+        </Text>
+      )}
+      <Row>
+        <Column fills>
+          <Text size="small" ink="textSoft">
+            {factLine(
+              pickupDate ? dayName(pickupDate) : cityName(originCity),
+              tons !== null && measure(tons, 'tons'),
+              cargo,
+              !isOwn && distanceKm ? distanceText(distanceKm) : null,
+            )}
+          </Text>
+        </Column>
+        <Text size="small" weight="semibold" ink="brand">
+          {request.hasResponded
+            ? t('request.youOffered')
+            : t('request.offers', { count: responseCount })}
+        </Text>
+        <Icon name="chevron-forward" size={16} ink="brand" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { useWaitingPhotos } from '@/entities/request';
+import { api, queryClient, useIsOnline } from '@/shared/api';
+import { useDevice } from '@/shared/device';
+import { useT } from '@/shared/i18n';
+import { uploadPhoto } from '@/shared/lib/photos';
+import { Notice, PhotoButton } from '@/shared/ui';
+
+/** Sends a request's photo after the request itself, whenever the connection allows. */
+export function LatePhoto({ requestId: id }: { requestId: string }): ReactNode {
+  const t = useT();
+  const device = useDevice();
+  const isOnline = useIsOnline();
+  const uri = useWaitingPhotos((waiting) => waiting[id]);
+  const { mutate, isPending } = useMutation({
+    mutationFn: async (photo: string) =>
+      api.setRequestPhoto({ id, body: { photoUrl: (await uploadPhoto(device, photo)).url } }),
+    onSuccess(request) {
+      queryClient.setQueryData(['requests', id], request);
+      useWaitingPhotos.setState({ [id]: undefined });
+    },
+    onError: () => undefined,
+  });
+  useEffect(() => {
+    if (uri && isOnline) mutate(uri);
+  }, [uri, isOnline, mutate]);
+
+  if (isPending)
+    return <Notice icon="cloud-upload-outline" text={t('ownRequest.photoUploading')} />;
+  return (
+    <>
+      {uri && (
+        <Notice
+          tone="warning"
+          text={t('ownRequest.photoFailed')}
+          action={{ label: t('common.retry'), onPress: () => mutate(uri) }}
+        />
+      )}
+      <PhotoButton uri={uri} onChange={(chosen) => useWaitingPhotos.setState({ [id]: chosen })} />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { QuickRequest } from '@qaris/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useRequestChange } from '@/entities/request';
+import { api } from '@/shared/api';
+import { useT } from '@/shared/i18n';
+import { ActionBar, Button } from '@/shared/ui';
+
+export function RequestActions({
+  request: { id, status, expiresAt, isHidden },
+}: {
+  request: QuickRequest;
+}): ReactNode {
+  const t = useT();
+  const close = useRequestChange(() => api.closeRequest({ id }));
+  const reopen = useRequestChange(() => api.reopenRequest({ id }));
+  const repost = useRequestChange(
+    () => api.repostRequest({ id }),
+    (copy) => router.replace(`/request/${copy.id}`),
+  );
+  const isOver = status === 'expired' || expiresAt <= new Date().toISOString();
+  if (isHidden) return null;
+  return (
+    <ActionBar>
+      {(status === 'open' || status === 'matched') && (
+        <Button
+          flex={1}
+          look="outlined"
+          label={t('ownRequest.close')}
+          isBusy={close.isPending}
+          onPress={close.mutate}
+        />
+      )}
+      {isOver ? (
+        <Button
+          flex={1}
+          label={t('ownRequest.repost')}
+          isBusy={repost.isPending}
+          onPress={repost.mutate}
+        />
+      ) : (
+        status !== 'open' && (
+          <Button
+            flex={1}
+            look="strong"
+            label={t('ownRequest.reopen')}
+            isBusy={reopen.isPending}
+            onPress={reopen.mutate}
+          />
+        )
+      )}
+    </ActionBar>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './ui/QuickRequestButtons';
+export * from './ui/RequestForm';

@@ -1,0 +1,2 @@
+export * from './ui/DutySwitch';
+export * from './ui/ProviderSettings';

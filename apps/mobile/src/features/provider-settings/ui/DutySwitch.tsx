@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useT } from '@/shared/i18n';
+import { Notice, Toggle } from '@/shared/ui';
+import { useProvider } from '../api/provider';
+
+/** With `invitesNewcomers`, someone whom no request would reach is asked to choose their work instead. */
+export function DutySwitch({ invitesNewcomers }: { invitesNewcomers?: boolean }): ReactNode {
+  const t = useT();
+  const { provider, change } = useProvider();
+  if (!provider) return null;
+  if (invitesNewcomers && provider.kinds.length + provider.listedKinds.length === 0) {
+    return (
+      <Notice
+        icon="notifications-outline"
+        text={t('provider.noKinds')}
+        action={{ label: t('provider.chooseKinds'), onPress: () => router.push('/provider') }}
+      />
+    );
+  }
+  return (
+    <Toggle
+      label={t('provider.onDuty')}
+      hint={t(provider.isOnDuty ? 'provider.onDutyHint' : 'provider.offDutyHint')}
+      isOn={provider.isOnDuty}
+      onChange={(isOnDuty) => change({ isOnDuty })}
+    />
+  );
+}

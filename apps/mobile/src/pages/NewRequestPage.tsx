@@ -1,0 +1,9 @@
+import { REQUEST_TYPES } from '@qaris/market';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RequestForm } from '@/features/post-request';
+
+export function NewRequestPage(): ReactNode {
+  const { type } = useLocalSearchParams();
+  return <RequestForm initialType={REQUEST_TYPES.find((known) => known === type) ?? 'transport'} />;
+}

@@ -1,0 +1,109 @@
+import { pinOf, type QuickRequest } from '@qaris/contract';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { PersonCard } from '@/entities/person';
+import { openInMapApp, PinViewer } from '@/entities/place';
+import {
+  distanceText,
+  RequestFacts,
+  requestLine,
+  RequestPills,
+  useOffers,
+  useRequest,
+} from '@/entities/request';
+import { useMember } from '@/entities/session';
+import { BlockAction } from '@/features/block';
+import { OwnOffer, ProviderActions } from '@/features/make-offer';
+import { LatePhoto, OfferList, OwnerStatus, RequestActions } from '@/features/manage-request';
+import { useDevice } from '@/shared/device';
+import { factLine, timeAgo, useT } from '@/shared/i18n';
+import { goBack } from '@/shared/lib/navigation';
+import { Awaiting, Body, Button, Column, Headline, MoreMenu, Notice, Screen } from '@/shared/ui';
+
+export function RequestPage(): ReactNode {
+  const t = useT();
+  const me = useMember();
+  const query = useRequest(useLocalSearchParams<{ id: string }>().id, me.id);
+  const request = query.data;
+  if (!request)
+    return (
+      <Screen title={t('request.title')}>
+        <Awaiting query={query} />
+      </Screen>
+    );
+  return request.ownerId === me.id ? (
+    <OwnerView request={request} />
+  ) : (
+    <ProviderView request={request} />
+  );
+}
+
+function OwnerView({ request }: { request: QuickRequest }): ReactNode {
+  const t = useT();
+  const pin = pinOf(request);
+  const takesPhoto =
+    request.type !== 'transport' &&
+    !request.photoUrl &&
+    ['open', 'matched'].includes(request.status);
+  return (
+    <Screen title={t('request.title')}>
+      <Body>
+        <Column gap="sm">
+          <RequestPills request={request} />
+          <OwnerStatus request={request} />
+        </Column>
+        <OfferList request={request} />
+        <RequestFacts request={request}>
+          {pin && <PinViewer pin={pin} isExact />}
+          {takesPhoto && <LatePhoto requestId={request.id} />}
+        </RequestFacts>
+        <Notice text={t('request.directDeal')} />
+      </Body>
+      <RequestActions request={request} />
+    </Screen>
+  );
+}
+
+function ProviderView({ request }: { request: QuickRequest }): ReactNode {
+  const t = useT();
+  const device = useDevice();
+  const pin = pinOf(request);
+  const offer = useOffers(request.id).result.data?.[0];
+  const tools = (
+    <MoreMenu>
+      <BlockAction person={request.owner} onDone={goBack} />
+    </MoreMenu>
+  );
+  return (
+    <Screen title={t('request.title')} tools={tools}>
+      <Body>
+        <Column gap="sm">
+          <RequestPills request={request} />
+          <Headline
+            title={offer?.isAccepted ? t('offer.youWon') : requestLine(request)}
+            hint={factLine(
+              request.distanceKm !== null && distanceText(request.distanceKm),
+              timeAgo(request.createdAt),
+            )}
+          />
+        </Column>
+        {offer && <OwnOffer request={request} offer={offer} />}
+        <RequestFacts request={request}>
+          {pin && <PinViewer pin={pin} isExact={request.isPinExact} />}
+          {pin && request.isPinExact && (
+            <Button
+              isSmall
+              look="strong"
+              icon="navigate"
+              label={t('place.navigate')}
+              onPress={() => openInMapApp(device, pin)}
+            />
+          )}
+        </RequestFacts>
+        <PersonCard person={request.owner} />
+        <Notice text={t('request.directDeal')} />
+      </Body>
+      <ProviderActions request={request} offer={offer} />
+    </Screen>
+  );
+}

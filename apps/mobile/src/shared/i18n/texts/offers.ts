@@ -1,0 +1,133 @@
+import type { Section } from './section';
+
+export const ownRequest = {
+  searching: {
+    ar: 'طلبك منشور، وبانتظار أول عرض',
+    en: 'Your request is out. Offers will appear here',
+  },
+  choose: { ar: 'وصلتك عروض، اختر الأنسب', en: 'Offers are in. Choose the best one' },
+  nobody: { ar: 'لم نجد من نبلغه قريبًا منك', en: 'There was nobody nearby to tell' },
+  nobodyHint: {
+    ar: 'يبقى طلبك على لوحة الطلبات. وهذه إعلانات قد تفيدك.',
+    en: 'Your request stays on the board. Meanwhile, these listings may help.',
+  },
+  browse: { ar: 'تصفّح الإعلانات المناسبة', en: 'See matching listings' },
+  telling: { ar: 'نبلغ أقرب مقدّمي الخدمة الآن…', en: 'Telling the nearest providers…' },
+  told: {
+    ar: {
+      zero: 'لم نبلغ أحدًا.',
+      one: 'أبلغنا مقدّم خدمة واحدًا.',
+      two: 'أبلغنا اثنين من مقدّمي الخدمة.',
+      few: 'أبلغنا {{count}} من مقدّمي الخدمة.',
+      many: 'أبلغنا {{count}} من مقدّمي الخدمة.',
+      other: 'أبلغنا {{count}} من مقدّمي الخدمة.',
+    },
+    en: { one: 'We told 1 provider.', other: 'We told {{count}} providers.' },
+  },
+  matched: {
+    ar: 'تم الاتفاق، نسّق التفاصيل في المحادثة',
+    en: 'You have a match. Settle the details in chat',
+  },
+  closed: { ar: 'أغلقت هذا الطلب', en: 'You closed this request' },
+  expired: { ar: 'انتهت مدة الطلب بعد 72 ساعة', en: 'This request ran out after 72 hours' },
+  hidden: { ar: 'أخفى المشرف هذا الطلب', en: 'A moderator hid this request' },
+  close: { ar: 'أغلق الطلب', en: 'Close the request' },
+  reopen: { ar: 'أعد فتحه', en: 'Reopen' },
+  repost: { ar: 'انشره من جديد', en: 'Post it again' },
+  photoUploading: { ar: 'جارٍ رفع الصورة…', en: 'The photo is on its way…' },
+  photoFailed: {
+    ar: 'أُرسل الطلب، لكن الصورة لم تُرفع.',
+    en: 'The request is out, but its photo did not upload.',
+  },
+} as const satisfies Section;
+
+export const offer = {
+  nearest: { ar: 'الأقرب', en: 'Nearest' },
+  cheapest: { ar: 'الأقل سعرًا', en: 'Lowest price' },
+  make: { ar: 'قدّم عرضك', en: 'Make an offer' },
+  change: { ar: 'عدّل عرضك', en: 'Change offer' },
+  withdraw: { ar: 'اسحب العرض', en: 'Withdraw' },
+  send: { ar: 'أرسل وافتح المحادثة', en: 'Send and open the chat' },
+  yours: { ar: 'عرضك', en: 'Your offer' },
+  arrival: { ar: 'أصل خلال', en: 'I can arrive in' },
+  arrivesIn: { ar: 'يصل خلال {{duration}}', en: 'Arrives in {{duration}}' },
+  minutes: { ar: '{{minutes}} دقيقة', en: '{{minutes}} min' },
+  hours: {
+    ar: {
+      zero: '{{count}} ساعة',
+      one: 'ساعة',
+      two: 'ساعتين',
+      few: '{{count}} ساعات',
+      many: '{{count}} ساعة',
+      other: '{{count}} ساعة',
+    },
+    en: { one: '1 hour', other: '{{count}} hours' },
+  },
+  noPrice: { ar: 'السعر بالاتفاق', en: 'Price to be agreed' },
+  chat: { ar: 'محادثة', en: 'Chat' },
+  accept: { ar: 'اقبل العرض', en: 'Accept' },
+  accepted: { ar: 'مقبول', en: 'Accepted' },
+  acceptQuestion: { ar: 'قبول عرض {{name}}؟', en: "Accept {{name}}'s offer?" },
+  acceptHint: {
+    ar: 'نبلغ كل من قدّم عرضًا، ويظهر له موقعك الدقيق إن حدّدته.',
+    en: 'Everyone who offered is told. If you set a pin, this provider will see it exactly.',
+  },
+  youWon: {
+    ar: 'قُبل عرضك، نسّق التفاصيل في المحادثة',
+    en: 'Your offer was accepted. Settle the details in chat',
+  },
+} as const satisfies Section;
+
+export const board = {
+  nearby: { ar: 'قريبة مني', en: 'Near me' },
+  mine: { ar: 'طلباتي', en: 'My requests' },
+  answered: { ar: 'عروضي', en: 'My offers' },
+  myArea: { ar: 'منطقتي', en: 'My area' },
+  nearbyEmpty: { ar: 'لا طلبات مفتوحة هنا الآن', en: 'No open requests here just now' },
+  nearbyHint: {
+    ar: 'جرّب مدينة أخرى، أو اختر نوع عملك لتصلك الطلبات فور نشرها.',
+    en: 'Try another city, or choose your kinds of work to hear of new ones at once.',
+  },
+  mineEmpty: { ar: 'لم ترسل أي طلب', en: 'You have sent no requests' },
+  mineHint: {
+    ar: 'اطلب شاحنة أو ورشة أو قطعة، وتأتيك العروض.',
+    en: 'Ask for a truck, a workshop or a part, and the offers come to you.',
+  },
+  answeredEmpty: { ar: 'لم تقدّم أي عرض', en: 'You have made no offers' },
+  answeredHint: {
+    ar: 'تظهر هنا الطلبات التي ترد عليها.',
+    en: 'The requests that you answer appear here.',
+  },
+  guestHint: {
+    ar: 'سجّل الدخول لترى طلبات النقل والصيانة القريبة منك.',
+    en: 'Sign in to see transport and repair jobs near you.',
+  },
+} as const satisfies Section;
+
+export const provider = {
+  title: { ar: 'استقبال الطلبات', en: 'Request settings' },
+  onDuty: { ar: 'متاح للعمل', en: 'On duty' },
+  onDutyHint: { ar: 'تصلك إشعارات الطلبات الجديدة.', en: 'You are told of new requests.' },
+  offDutyHint: { ar: 'لن تصلك إشعارات الطلبات.', en: 'You are not told of new requests.' },
+  noKinds: {
+    ar: 'اختر نوع عملك لتصلك الطلبات.',
+    en: 'Choose your kinds of work to be told of requests.',
+  },
+  chooseKinds: { ar: 'اختر', en: 'Choose' },
+  kinds: { ar: 'نوع العمل', en: 'Kinds of work' },
+  fromListings: { ar: 'تصلك تلقائيًا بسبب إعلاناتك.', en: 'Always on, because of your listings.' },
+  basePoint: { ar: 'نقطة انطلاقك', en: 'Base point' },
+  basePointHint: {
+    ar: 'نحسب منها المسافات ولا يراها أحد. من دونها نعتمد وسط مدينتك.',
+    en: "Distances start here, and nobody sees it. Without one, your city's centre is used.",
+  },
+  sms: { ar: 'رسالة نصية للطلب الجديد', en: 'SMS for new requests' },
+  smsHint: {
+    ar: 'تصلك والتطبيق مغلق، خمس رسائل يوميًا على الأكثر.',
+    en: 'Reaches you with the app closed. Five a day at most.',
+  },
+  smsNeedsPhone: {
+    ar: 'أضف رقم جوالك من «حسابي» أولًا.',
+    en: 'Add your mobile number under Account first.',
+  },
+} as const satisfies Section;

@@ -1,0 +1,109 @@
+import { cityById } from '@qaris/market';
+import { dayIn, HIGHWAY } from '../support/requests';
+import { expect, test } from './support/fixtures';
+
+const posted = async (owner) => (await owner.listOwnRequests()).items;
+
+test('acceptance check 6: transport request notifications', async ({ market, openPhone }) => {
+  const [a, b] = [
+    await market.member(),
+    await market.provider('rent', 'riyadh', { displayName: 'Badr' }),
+  ];
+  const [shipper, trucker] = [await openPhone(a), await openPhone(b)];
+  await shipper.tap('Need a truck');
+  await shipper.pickCity('Dammam', 'To:');
+  await shipper.choose('Frozen');
+  await shipper.tap('Another day');
+  await shipper.page.getByLabel('Pickup date').fill(dayIn(market, 2));
+  await shipper.tap('Send the request');
+  await shipper.sees('We told 1 provider');
+  expect(await posted(a)).toMatchObject([
+    { originCity: 'riyadh', tempClass: 'frozen', pickupDate: dayIn(market, 2) },
+  ]);
+
+  await trucker.launch('/notifications');
+  await trucker.openCard('Transport from Riyadh to Dammam');
+  await trucker.tap('Make an offer');
+  await trucker.fill({ Price: '1,400' });
+  await trucker.choose('1 hour');
+  await trucker.tap('Send and open the chat');
+  await expect(trucker.field('Write a message')).toBeEditable();
+
+  await shipper.sees('Badr', '1,400 SAR', 'Arrives in 1 hour');
+  await shipper.tap('Accept');
+  await shipper.sees("Accept Badr's offer?");
+  await shipper.tap('Accept');
+  await shipper.sees('You have a match');
+  await trucker.sees('Your offer was accepted');
+  await shipper.tap('Reopen');
+  await shipper.sees('Offers are in');
+});
+
+test('acceptance check 12: location denied', async ({ market, openPhone }) => {
+  const owner = await market.member();
+  const phone = await openPhone(owner, { permissions: [] });
+  await phone.tap('Broke down', 'Not cooling', 'My location');
+  await phone.sees('Your location is not available');
+  await phone.pickCity('Taif');
+  await phone.tap('Send the request');
+  await phone.sees('nobody nearby to tell', 'See matching listings');
+  expect(await posted(owner)).toMatchObject([
+    { type: 'repair', note: 'Not cooling', originCity: 'taif', lat: null },
+  ]);
+});
+
+test('a pin is set by hand on the map, which loads only when opened', async ({
+  market,
+  openPhone,
+}) => {
+  const owner = await market.member();
+  const phone = await openPhone(owner);
+  await phone.tap('Broke down', 'Cuts out');
+  expect(
+    await phone.page.evaluate(() =>
+      performance.getEntriesByType('resource').filter(({ name }) => name.includes('.html')),
+    ),
+  ).toEqual([]);
+
+  await phone.tap('Set on the map');
+  const map = phone.page.frameLocator('iframe');
+  await expect(map.locator('canvas').first()).toBeVisible();
+  await expect(phone.control('Use this spot')).toBeDisabled();
+  await map.locator('.map').click({ position: { x: 260, y: 200 } });
+  await phone.tap('Use this spot', 'Send the request');
+  await phone.sees('Show on the map');
+
+  const [{ lat, lng }] = await posted(owner);
+  const centre = cityById('riyadh');
+  for (const offset of [lat - centre.lat, lng - centre.lng])
+    expect(offset > 0.03 && offset < 0.3).toBe(true);
+});
+
+test("a guest's breakdown goes out once from the device's spot, despite a lost reply and a failed photo", async ({
+  market,
+  openPhone,
+}) => {
+  const owner = await market.member();
+  const phone = await openPhone(null, {
+    permissions: ['geolocation'],
+    geolocation: { latitude: HIGHWAY.lat, longitude: HIGHWAY.lng },
+  });
+  await phone.page.route('**/media', (route) => route.abort(), { times: 1 });
+  await phone.page.route('**/requests', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+
+  await phone.tap('Broke down', 'Gas leak', 'My location', 'Add a photo');
+  await phone.pickPhotos('red');
+  await phone.sees('Pinned near Al Muwayh', 'Change photo');
+  await phone.tap('Send the request');
+  await phone.signIn(market, owner.phone);
+  await phone.sees('No connection');
+  await phone.tap('Send the request');
+  await phone.sees('its photo did not upload');
+  await phone.tap('Try again');
+  await expect(phone.control(/^Photo$/)).toBeVisible();
+  expect(await posted(owner)).toMatchObject([
+    { ...HIGHWAY, note: 'Gas leak', photoUrl: expect.any(String) },
+  ]);
+});
