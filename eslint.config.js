@@ -24,11 +24,12 @@ const LAYERS = {
   ],
   'apps/server/src': [['core'], ['outside'], ['modules'], ['flows']],
   'apps/server/src/modules': [
-    ['visibility', 'media'],
+    ['visibility', 'media', 'descriptions'],
     ['users', 'notifications'],
     ['auth', 'listings'],
-    ['chat', 'following'],
+    ['chat', 'following', 'deals', 'site'],
     ['requests'],
+    ['moderation'],
   ],
 };
 

@@ -1,9 +1,10 @@
 import cors from '@fastify/cors';
+import formbody from '@fastify/formbody';
 import { assembleApp, type App } from '@qaris/server/app';
 import { readSettings, Settings, type Environment } from '@qaris/server/core/settings';
 import { FolderSettings, folderStore } from '@qaris/server/outside/files/folder';
 import { serveDesk } from './desk/routes';
-import { createStandIns, type StandIns } from './stand-ins';
+import type { StandIns } from './stand-ins';
 
 export interface DevApp extends App, StandIns {
   settings: Settings;
@@ -19,17 +20,17 @@ const LOCAL_PAGES = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 /** The real server with stand-ins for the outside world, and the dev desk beside it. */
 export async function assembleDevApp(
   environment: Environment,
+  standIns: StandIns,
   browserAppUrl?: string,
 ): Promise<DevApp> {
   const settings = readSettings(Settings.extend(FolderSettings.shape), {
     ...DEV_DEFAULTS,
     ...environment,
   });
-  const standIns = createStandIns();
   const app = await assembleApp(settings, {
     sms: standIns.outbox.sms,
     mail: standIns.outbox.mail,
-    clock: standIns.clock,
+    ...standIns,
     files: await folderStore(settings.FILES_FOLDER),
   });
 
@@ -39,6 +40,7 @@ export async function assembleDevApp(
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 3600,
   });
+  await app.http.register(formbody);
   serveDesk(app, standIns, browserAppUrl);
   return { ...app, ...standIns, settings };
 }

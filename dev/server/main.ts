@@ -8,6 +8,7 @@ import { lanAddress, runExpo, type ExpoProject } from './expo';
 import { chosenDatabase, ensureDatabase } from './local-database';
 import { addSamples } from './samples';
 import { SAMPLE_ACCOUNTS } from './samples/accounts';
+import { createStandIns } from './stand-ins';
 
 const EXPO_ARGS: Record<ExpoProject, string[]> = {
   browser: ['--web', '--localhost'],
@@ -33,6 +34,7 @@ await runProgram(async () => {
       PORT,
       DATABASE_URL: await ensureDatabase(database),
     },
+    createStandIns(),
     browserAppUrl,
   );
   if (!values.empty) {

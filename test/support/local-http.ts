@@ -27,3 +27,14 @@ export async function localHttp(answer) {
   });
   return { url: `http://127.0.0.1:${server.address().port}`, requests };
 }
+
+/** The ways in which any JSON service lets its caller down. */
+export const BAD_ANSWERS = [
+  ['401', [401, { type: 'authentication_error', error: 'Unauthorized' }], /answered 401/],
+  ['429', [429, { type: 'rate_limit_error' }], /answered 429/],
+  ['503', [503, '<html>Service Unavailable</html>'], /answered 503/],
+  ['a body that is not JSON', [200, '<html>Welcome</html>'], /JSON/],
+  ['an empty reply', [200, ''], /JSON/],
+  ['JSON of another shape', [200, {}], /expected/],
+  ['a hang', undefined, /timeout/],
+];

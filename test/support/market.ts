@@ -7,6 +7,7 @@ import { DAY, later, riyadhDay } from '@qaris/market';
 import getPort from 'get-port';
 import { assembleDevApp } from '../../dev/server/dev-app';
 import { dropDatabase, ensureDatabase } from '../../dev/server/local-database';
+import { createStandIns } from '../../dev/server/stand-ins';
 import { apiClient } from './api-client';
 import { fileForm, plainPhoto } from './photos';
 import { connect } from './sockets';
@@ -30,12 +31,13 @@ export class Market {
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
       ...settings,
     };
+    this.standIns = createStandIns();
     await this.start();
     return this;
   }
 
   async start() {
-    this.app = await assembleDevApp(this.environment);
+    this.app = await assembleDevApp(this.environment, this.standIns);
     await this.app.listen();
   }
 
@@ -118,6 +120,13 @@ export class Market {
   async provider(categoryId, city, profile = {}) {
     const person = await this.member({ city, ...profile });
     return { ...person, listing: await person.post({ categoryId, city }) };
+  }
+
+  /** A seller who owes 1,200.00 on a closed listing. `id` is the commission's. */
+  async deal() {
+    const seller = await this.member();
+    const listing = await seller.post({ priceSar: 120_000 });
+    return { seller, listing, id: (await seller.closeListing({ id: listing.id, body: {} })).id };
   }
 
   async connect(person) {

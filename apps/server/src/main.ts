@@ -5,12 +5,16 @@ import { readSettings, Settings } from './core/settings';
 import { runProgram } from './core/startup';
 import { FolderSettings, folderStore } from './outside/files/folder';
 import { smtpMail, SmtpSettings } from './outside/mail/smtp';
+import { moyasarGateway, MoyasarSettings } from './outside/payments/moyasar';
 import { KannelSettings, kannelSms } from './outside/sms/kannel';
+import { chatCompletionsWriter, WriterSettings } from './outside/writer/chat-completions';
 
 const ProductionSettings = Settings.extend({
   ...KannelSettings.shape,
   ...SmtpSettings.shape,
   ...FolderSettings.shape,
+  ...MoyasarSettings.shape,
+  ...WriterSettings.shape,
 });
 
 await runProgram(async () => {
@@ -20,6 +24,8 @@ await runProgram(async () => {
     mail: smtpMail(settings),
     files: await folderStore(settings.FILES_FOLDER),
     clock: systemClock,
+    gateway: moyasarGateway(settings),
+    writer: chatCompletionsWriter(settings),
   });
   await app.listen();
   closeWithGrace(async ({ err }) => {

@@ -3,6 +3,8 @@ import type { Handlers } from './core/http/handlers';
 import { Refusal } from './core/refusal';
 import { flowHandlers } from './flows/routes';
 import { chatHandlers } from './modules/chat/routes';
+import { dealHandlers } from './modules/deals/routes';
+import { descriptionHandlers } from './modules/descriptions/routes';
 import { followingHandlers } from './modules/following/routes';
 import { listingHandlers } from './modules/listings/routes';
 import { mediaHandlers } from './modules/media/routes';
@@ -26,6 +28,8 @@ export function routeHandlers(services: Services): Handlers<Routes> {
     ...chatHandlers(services.chat, services.inbox),
     ...followingHandlers(services.favorites, services.follows),
     ...requestHandlers(services),
+    ...descriptionHandlers(services.descriptions),
+    ...dealHandlers(services.commissions, services.checkouts, services.reconciler),
     ...flowHandlers(services),
   };
 }

@@ -9,6 +9,10 @@ import { CodeCourier } from './modules/auth/courier';
 import { Sessions } from './modules/auth/sessions';
 import { Inbox } from './modules/chat/inbox';
 import { Chat } from './modules/chat/service';
+import { Checkouts } from './modules/deals/checkout';
+import { Commissions } from './modules/deals/commissions';
+import { Reconciler } from './modules/deals/reconciler';
+import { Descriptions } from './modules/descriptions/service';
 import { Favorites } from './modules/following/favorites';
 import { Follows } from './modules/following/follows';
 import { Catalogue } from './modules/listings/catalogue';
@@ -26,7 +30,9 @@ import { Blocks } from './modules/users/blocks';
 import { Users } from './modules/users/service';
 import type { FileStore } from './outside/files/file-store';
 import type { Mail } from './outside/mail/mail';
+import type { PaymentGateway } from './outside/payments/gateway';
 import type { Sms } from './outside/sms/sms';
+import type { DescriptionWriter } from './outside/writer/writer';
 
 /** The world beyond the database. An entry point hands it in. */
 export interface Outside {
@@ -34,6 +40,8 @@ export interface Outside {
   mail: Mail;
   files: FileStore;
   clock: Clock;
+  gateway: PaymentGateway | undefined;
+  writer: DescriptionWriter | undefined;
 }
 
 export type Services = ReturnType<typeof createServices>;
@@ -44,7 +52,7 @@ export function createServices(
   settings: Settings,
   db: Database,
   realtime: Realtime,
-  { sms, mail, files, clock }: Outside,
+  { sms, mail, files, clock, gateway, writer }: Outside,
 ) {
   const keyring = new Keyring(settings.SECRET);
   const quotas = new DailyQuotas(clock, keyring);
@@ -72,6 +80,10 @@ export function createServices(
   const offers = new Offers(db, clock, realtime, links, notifications, inbox, providers, requests);
   const requestTexts = new RequestTexts(db, clock, sms, quotas, settings.SMS_DAILY_REQUEST_ALERTS);
   const dispatch = new Dispatch(db, clock, notifications, requests, requestTexts);
+  const descriptions = new Descriptions(db, quotas, writer);
+  const reconciler = new Reconciler(db, clock, gateway);
+  const checkouts = new Checkouts(db, clock, settings.PUBLIC_URL, reconciler);
+  const commissions = new Commissions(db, clock, notifications, catalogue, listings, reconciler);
   return {
     db,
     realtime,
@@ -94,5 +106,9 @@ export function createServices(
     offers,
     requestTexts,
     dispatch,
+    descriptions,
+    reconciler,
+    checkouts,
+    commissions,
   };
 }

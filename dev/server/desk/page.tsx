@@ -1,9 +1,11 @@
 import { localMobile } from '@qaris/market';
 import { SAMPLE_ACCOUNTS } from '../samples/accounts';
+import type { StandIns } from '../stand-ins';
 import type { Outbox } from '../stand-ins/outbox';
 import { devPage } from './frame';
+import { writerSwitch } from './switches';
 
-export function deskPage(browserAppUrl?: string): string {
+export function deskPage({ writer, gateway }: StandIns, browserAppUrl?: string): string {
   return devPage(
     'Qaris dev desk',
     <main>
@@ -39,6 +41,15 @@ export function deskPage(browserAppUrl?: string): string {
       <section>
         <h2>Outbox</h2>
         <iframe title="Outbox" src="/dev/outbox/page" />
+        {writerSwitch(writer)}
+        <h2>Open payments</h2>
+        {[...gateway.sessions.values()]
+          .filter(({ state }) => state === 'open')
+          .map(({ id, checkoutUrl }) => (
+            <p key={id}>
+              <a href={checkoutUrl}>{id}</a>
+            </p>
+          ))}
       </section>
     </main>,
   );

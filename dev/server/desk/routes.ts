@@ -6,6 +6,7 @@ import { SAMPLE_ACCOUNTS } from '../samples/accounts';
 import { sampleUser } from '../samples/users';
 import type { StandIns } from '../stand-ins';
 import { deskPage, outboxPage } from './page';
+import { serveSwitches } from './switches';
 
 const SampleLogin = z.object({ phone: Phone });
 
@@ -21,8 +22,9 @@ export function serveDesk(
     return { user, accessToken: await services.sessions.open(services.db, user.id) };
   }
 
+  serveSwitches(http, standIns);
   http.get('/dev', { helmet: false }, (_, reply) =>
-    reply.type('text/html').send(deskPage(browserAppUrl)),
+    reply.type('text/html').send(deskPage(standIns, browserAppUrl)),
   );
   http.get('/dev/outbox', () => ({ items: standIns.outbox.items }));
   http.get('/dev/outbox/page', (_, reply) =>

@@ -18,6 +18,9 @@ export const ERRORS = {
   listing_closed: [409, 'This listing is closed, so no new chat can start.'],
   list_full: [409, 'That list is full. Remove something from it first.'],
   request_not_open: [409, 'This request is no longer open.'],
+  commission_unpaid: [409, 'Pay the commission that is due first.'],
+  already_paid: [409, 'This commission is already paid.'],
+  payment_under_way: [409, 'A payment is under way. Wait for its result.'],
   too_large: [413, 'The request is too large.'],
   image_too_large: [413, 'A photo may be at most 15 MB and 50 megapixels.'],
   not_an_image: [415, 'The file is not a JPEG or PNG image.'],
@@ -31,7 +34,11 @@ export const ERRORS = {
   too_many_open: [429, 'You have five open requests. Close one first.'],
   server_error: [500, 'Something went wrong on our side.'],
   code_not_sent: [502, 'The code could not be sent. Try again.'],
+  gateway_failed: [502, 'The payment gateway did not answer. Try again.'],
+  writer_failed: [502, 'The description could not be written. Try again, or write your own.'],
   unavailable: [503, 'The service is briefly unavailable. Try again.'],
+  not_offered: [503, 'This service is not available yet.'],
+  writer_timeout: [504, 'Writing the description took too long. Try again, or write your own.'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof ERRORS;
@@ -42,6 +49,7 @@ export const FIELD_ERRORS = {
   invalid: 'is not valid',
   too_short: 'is too short',
   too_long: 'is too long',
+  too_few: 'needs at least two entries',
   too_many: 'has too many entries',
   out_of_range: 'is out of range',
   not_a_number: 'must be a number in digits',

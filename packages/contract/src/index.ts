@@ -8,6 +8,8 @@ export * from './route';
 export * from './routes/auth';
 export * from './routes/blocks';
 export * from './routes/chat';
+export * from './routes/deals';
+export * from './routes/descriptions';
 export * from './routes/following';
 export * from './routes/listing-filters';
 export * from './routes/listing-input';

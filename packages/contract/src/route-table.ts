@@ -1,6 +1,8 @@
 import { authRoutes } from './routes/auth';
 import { blockRoutes } from './routes/blocks';
 import { chatRoutes } from './routes/chat';
+import { dealRoutes } from './routes/deals';
+import { descriptionRoutes } from './routes/descriptions';
 import { followingRoutes } from './routes/following';
 import { listingRoutes } from './routes/listings';
 import { mediaRoutes } from './routes/media';
@@ -25,6 +27,8 @@ export const ROUTES = {
   ...requestRoutes,
   ...offerRoutes,
   ...providerRoutes,
+  ...dealRoutes,
+  ...descriptionRoutes,
 };
 
 export type Routes = typeof ROUTES;

@@ -32,3 +32,17 @@ export function shortAmount(money: Money): string {
 export function typedAmount(money: Money | null | undefined): string {
   return money?.replace(/\.00$/, '') ?? '';
 }
+
+const SMALLEST_COMMISSION_HALALAS = 100n;
+
+/** 1% of a deal, rounded half up, and at least one riyal. */
+export function commissionOn(dealAmount: Money): Money {
+  const onePercent = divideHalfUp(toHalalas(dealAmount), 100n);
+  return toMoney(
+    onePercent > SMALLEST_COMMISSION_HALALAS ? onePercent : SMALLEST_COMMISSION_HALALAS,
+  );
+}
+
+export function contractTotal(rate: Money, periods: number): Money {
+  return toMoney(toHalalas(rate) * BigInt(periods));
+}

@@ -15,6 +15,7 @@ interface JobPayloads {
   tellFollowers: { listingId: string; ownerId: string };
   tellProviders: { requestId: string };
   textProvider: { requestId: string; userId: string };
+  checkPayments: object;
   tidyUp: object;
 }
 
@@ -22,7 +23,7 @@ export type JobHandlers = {
   [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void>;
 };
 
-const SCHEDULE = ['17 * * * * tidyUp'];
+const SCHEDULE = ['17 * * * * tidyUp', '* * * * * checkPayments ?max=1'];
 
 /** The job is committed with the change that calls for it, or not at all. */
 export async function queueJob<Name extends keyof JobPayloads>(

@@ -3,24 +3,26 @@ import type { Viewer } from '../core/access';
 import type { Challenge } from '../modules/auth/codes';
 import type { Services } from '../services';
 
-export function requestPhoneCode(
-  { codes }: Services,
+export async function requestPhoneCode(
+  { db, codes, commissions }: Services,
   viewer: Viewer,
   phone: string,
   ip: string,
 ): Promise<CodeSent> {
+  await commissions.checkNothingOwed(db, { sellerId: viewer.id });
   return codes.send(challengeFor(viewer, phone), viewer.language, ip);
 }
 
 export function changePhone(
-  { codes, users }: Services,
+  { codes, users, commissions }: Services,
   viewer: Viewer,
   phone: string,
   code: string,
 ): Promise<User> {
-  return codes.redeem(challengeFor(viewer, phone), code, (tx) =>
-    users.setPhone(tx, viewer.id, phone),
-  );
+  return codes.redeem(challengeFor(viewer, phone), code, async (tx) => {
+    await commissions.checkNothingOwed(tx, { sellerId: viewer.id });
+    return users.setPhone(tx, viewer.id, phone);
+  });
 }
 
 function challengeFor(viewer: Viewer, address: string): Challenge {

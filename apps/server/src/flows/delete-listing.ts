@@ -1,9 +1,13 @@
 import type { Services } from '../services';
 
 export function deleteListing(
-  { db, listings }: Services,
+  { db, listings, commissions }: Services,
   ownerId: string,
   id: string,
 ): Promise<void> {
-  return db.transact((tx) => listings.remove(tx, ownerId, id));
+  return db.transact(async (tx) => {
+    // Removing comes first for its lock, which keeps a deal from closing in between.
+    await listings.remove(tx, ownerId, id);
+    await commissions.checkNothingOwed(tx, { listingId: id });
+  });
 }

@@ -51,19 +51,19 @@ function specSchema(field: SpecField): z.ZodType {
 
 export type TypedSpecs = Partial<Record<SpecKey, string | number | boolean | null>>;
 
+export const SPEC_INPUTS = Object.fromEntries(
+  Object.entries(SPEC_FIELDS).map(([key, field]) => [key, blankable(specSchema(field))]),
+);
+
 const SpecsInput = z
-  .strictObject(
-    Object.fromEntries(
-      Object.entries(SPEC_FIELDS).map(([key, field]) => [key, blankable(specSchema(field))]),
-    ),
-  )
+  .strictObject(SPEC_INPUTS)
   .transform((specs) =>
     Object.fromEntries(
       Object.entries(specs).filter(([, value]) => value !== null && value !== undefined),
     ),
   ) as z.ZodType<Specs, TypedSpecs>;
 
-const ListingFields = z.object({
+export const ListingFields = z.object({
   categoryId: z.enum(CATEGORY_IDS),
   dealKind: blankable(z.enum(DEAL_KINDS)),
   type: blankable(z.enum(LISTING_TYPES)),

@@ -63,6 +63,7 @@ export const Listing = ListingCard.extend({
   cargoType: z.string().nullable(),
   photos: z.array(z.string()),
   seller: Person,
+  dealAmountSar: Sar.nullable().describe('Only for the owner of a closed listing.'),
   updatedAt: Timestamp,
 });
 export type Listing = z.infer<typeof Listing>;
@@ -117,6 +118,13 @@ export const listingRoutes = {
     path: '/listings/:id',
     access: 'signed_in',
     summary: 'Delete a listing and its photos',
+  },
+  relistListing: {
+    method: 'POST',
+    path: '/listings/:id/relist',
+    access: 'member',
+    summary: 'List a closed listing again',
+    output: Listing,
   },
   listOwnListings: {
     method: 'GET',

@@ -11,6 +11,7 @@ const NOTIFICATION_TYPES = [
   'request_response',
   'offer_accepted',
   'request_matched',
+  'commission_due',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 

@@ -1,4 +1,4 @@
-import type { NotificationType, User } from '@qaris/contract';
+import type { Commission, NotificationType, PaymentFailure, User } from '@qaris/contract';
 import type {
   CategoryId,
   DealKind,
@@ -173,5 +173,44 @@ export interface Tables {
     distanceKm: number;
     createdAt: Instant;
   };
+  commissions: {
+    id: Generated<string>;
+    seq: GeneratedAlways<BigInteger>;
+    listingId: string | null;
+    sellerId: string | null;
+    dealAmountSar: Money;
+    amountSar: Money;
+    status: Generated<Commission['status']>;
+    failure: PaymentFailure | null;
+    gatewayRef: string | null;
+    receiptNumber: number | null;
+    paidAt: Instant | null;
+    createdAt: Instant;
+  };
+  commissionCorrections: {
+    commissionId: string;
+    oldDealAmountSar: Money;
+    newDealAmountSar: Money;
+    createdAt: Instant;
+  };
+  paymentSessions: {
+    id: string;
+    commissionId: string;
+    amountSar: Money;
+    isLive: Generated<boolean>;
+    gatewayId: string | null;
+    creatingUntil: Instant;
+    checkAfter: Instant | null;
+    createdAt: Instant;
+  };
+  paymentAttempts: {
+    seq: GeneratedAlways<BigInteger>;
+    sessionId: string;
+    status: Generated<'pending' | 'paid' | 'failed'>;
+    failure: PaymentFailure | null;
+    earlierDeclines: string[];
+    createdAt: Instant;
+  };
+  refundsDue: { paymentId: string; sessionId: string; minorUnits: BigInteger; currency: string };
   categoryCounts: { categoryId: CategoryId; activeCount: number };
 }

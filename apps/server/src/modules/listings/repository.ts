@@ -1,5 +1,5 @@
 import type { ListingInput, OwnListingsQuery, Page } from '@qaris/contract';
-import { listingWords, makeKey } from '@qaris/market';
+import { listingWords, makeKey, type Money } from '@qaris/market';
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Db, Tx } from '../../core/db/database';
 import { newestFirst } from '../../core/db/paging';
@@ -88,6 +88,10 @@ export const findListing = prepared(
         'cargoType',
         'photoIds',
         'updatedAt',
+        sql<Money | null>`case when listings.owner_id = ${viewerId} and listings.status = 'closed' then
+          (select deal_amount_sar from commissions where listing_id = listings.id order by seq desc limit 1) end`.as(
+          'dealAmountSar',
+        ),
       ])
       .where('listings.id', '=', id)
       .where(readableBy(viewerId)),

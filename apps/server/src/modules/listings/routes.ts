@@ -14,6 +14,10 @@ export function listingHandlers(
     listOwnListings: ({ viewer, query }) => catalogue.own(viewer.id, query),
     publishListing: async ({ viewer, body }) =>
       catalogue.get(viewer.id, await listings.publish(viewer.id, body)),
+    async relistListing({ viewer, id }) {
+      await listings.relist(viewer.id, id);
+      return catalogue.get(viewer.id, id);
+    },
     async editListing({ viewer, id, body }) {
       await listings.edit(viewer.id, id, body);
       return catalogue.get(viewer.id, id);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ListingInput, type ListingChanges } from '@qaris/contract';
-import { canChangeStatus, fitToCategory, type ListingAction } from '@qaris/market';
+import { canChangeStatus, fitToCategory, STATUS_CHANGES, type ListingAction } from '@qaris/market';
 import type { Clock } from '../../core/clock';
 import type { Database, Tx } from '../../core/db/database';
 import { queueJob } from '../../core/jobs';
@@ -60,12 +60,27 @@ export class Listings {
     });
   }
 
+  relist(ownerId: string, id: string): Promise<unknown> {
+    return this.db.transact((tx) => this.changeOwnStatus(tx, ownerId, id, 'relist'));
+  }
+
+  async changeOwnStatus(
+    tx: Tx,
+    ownerId: string,
+    id: string,
+    action: 'close' | 'relist',
+  ): Promise<repository.ListingRow> {
+    const listing = await this.lockOwn(tx, ownerId, id, action);
+    await repository.updateListing(tx, id, { status: STATUS_CHANGES[action].to });
+    return listing;
+  }
+
   /** The row stays, emptied, for the chats and commissions that point to it. */
   async remove(tx: Tx, ownerId: string, id: string): Promise<void> {
     await this.lockOwn(tx, ownerId, id, 'delete');
     await this.media.clearPhotos(tx, id);
     await repository.updateListing(tx, id, {
-      status: 'deleted',
+      status: STATUS_CHANGES.delete.to,
       draftId: null,
       title: '',
       description: '',
