@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { SESSION_KEY } from '@/entities/session';
 import { QarisApp } from '@/root/QarisApp';
 import type { Device } from '@/shared/device';
+import { copyText } from '@/shared/lib/copy-text';
 import phoneConfig from '../../apps/mobile/app.json';
 import { PhoneFrame } from './PhoneFrame';
 import { DatePicker } from './stand-ins/DatePicker';
@@ -25,6 +26,7 @@ const device: Device = {
   secureStore,
   draftPhotos,
   filePart: readBlob,
+  share: copyText,
   Pager,
   WebView,
   DatePicker,

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import type { Device } from '@/shared/device';
 import { openSocket } from '@/shared/realtime';
 import { draftPhotos } from './draft-photos';
@@ -20,6 +20,7 @@ export const nativeDevice: Device = {
   // React Native streams a part of this shape from disk. The server reads the real type itself.
   filePart: (uri) => Promise.resolve({ uri, name: 'photo', type: 'image/jpeg' } as unknown as Blob),
   openSocket,
+  share: (message) => void Share.share({ message }),
   Pager: NativePager,
   WebView: NativeWebView,
   DatePicker: NativeDatePicker,

@@ -1,16 +1,13 @@
-import { OWN_LISTING_STATUSES, type OwnListingStatus } from '@qaris/contract';
+import { OWN_LISTING_STATUSES } from '@qaris/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useCommissions } from '@/entities/commission';
 import { ListingLink, useOwnListings } from '@/entities/listing';
+import { DealCard } from '@/features/manage-listing';
 import { PostButton } from '@/features/post-listing';
+import { useRefetchOnReturn } from '@/shared/api';
 import { useT } from '@/shared/i18n';
-import { Choices, PagedList, Screen, type IconName } from '@/shared/ui';
-
-const EMPTY_ICONS: Record<OwnListingStatus, IconName> = {
-  active: 'pricetags-outline',
-  closed: 'checkmark-done-outline',
-  hidden: 'eye-off-outline',
-};
+import { Choices, PagedList, Screen } from '@/shared/ui';
 
 export function MyListingsPage(): ReactNode {
   const t = useT();
@@ -27,17 +24,40 @@ export function MyListingsPage(): ReactNode {
   );
   return (
     <Screen title={t('myListings.title')} pinned={tabs}>
-      <PagedList
-        key={status}
-        query={useOwnListings(status)}
-        renderItem={(listing) => <ListingLink listing={listing} />}
-        empty={{
-          icon: EMPTY_ICONS[status],
-          title: t(`myListings.${status}Empty`),
-          hint: t(`myListings.${status}Hint`),
-        }}
-      />
+      {status === 'closed' ? <Deals /> : <OwnListings key={status} status={status} />}
       <PostButton clearsHomeBar />
     </Screen>
+  );
+}
+
+function OwnListings({ status }: { status: 'active' | 'hidden' }): ReactNode {
+  const t = useT();
+  return (
+    <PagedList
+      query={useOwnListings(status)}
+      renderItem={(listing) => <ListingLink listing={listing} />}
+      empty={{
+        icon: status === 'active' ? 'pricetags-outline' : 'eye-off-outline',
+        title: t(`myListings.${status}Empty`),
+        hint: t(`myListings.${status}Hint`),
+      }}
+    />
+  );
+}
+
+/** It lists commissions, so a debt or a receipt stays in sight after its listing is relisted or deleted. */
+function Deals(): ReactNode {
+  const t = useT();
+  useRefetchOnReturn('commissions');
+  return (
+    <PagedList
+      query={useCommissions()}
+      renderItem={(commission) => <DealCard commission={commission} />}
+      empty={{
+        icon: 'checkmark-done-outline',
+        title: t('myListings.closedEmpty'),
+        hint: t('myListings.closedHint'),
+      }}
+    />
   );
 }

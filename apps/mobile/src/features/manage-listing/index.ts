@@ -1,1 +1,2 @@
 export * from './ui/OwnerActions';
+export * from './ui/DealCard';

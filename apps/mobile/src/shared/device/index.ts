@@ -61,6 +61,8 @@ export interface Device {
   /** A local file, in the form that `FormData` takes here. */
   filePart: (uri: string) => Promise<Blob>;
   openSocket: (url: string, token: string) => LiveSocket;
+  /** Offers the text to the system's share sheet. */
+  share: (text: string) => void;
   push?: PushChannel;
   Pager: ComponentType<PagerProps>;
   WebView: ComponentType<WebViewProps>;

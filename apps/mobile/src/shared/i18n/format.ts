@@ -40,6 +40,11 @@ export function sar(money: Money): string {
   return t('unit.sar', { value: shortAmount(money) });
 }
 
+/** An amount that is owed or paid, which always shows its halalas. */
+export function exactSar(money: Money): string {
+  return t('unit.sar', { value: groupThousands(money) });
+}
+
 export function measure(value: number, unit: Unit): string {
   return t(`unit.${unit}`, { value: unit === 'year' ? value : groupThousands(value) });
 }

@@ -10,6 +10,7 @@ export interface Tile {
   label: string;
   value: string | null | undefined;
   ink?: Ink;
+  isWide?: boolean;
 }
 
 /** Facts in two columns under a title. Those with no value are left out. */
@@ -20,8 +21,8 @@ export function Tiles({ title, tiles }: { title: string; tiles: Tile[] }): React
   return (
     <Section title={title}>
       <Row wraps align="stretch">
-        {stated.map(({ label, value, ink }) => (
-          <View key={label} accessible style={styles.tile}>
+        {stated.map(({ label, value, ink, isWide }) => (
+          <View key={label} accessible style={[styles.tile, isWide && styles.wide]}>
             <Text size="caption" ink="textFaint">
               {label}
             </Text>
@@ -36,6 +37,7 @@ export function Tiles({ title, tiles }: { title: string; tiles: Tile[] }): React
 }
 
 const useStyles = styleHook((colors) => ({
+  wide: { flexBasis: '100%' },
   tile: {
     flexBasis: '45%',
     flexGrow: 1,

@@ -38,5 +38,5 @@ export function useCategories(): UseQueryResult<Category[]> {
 }
 
 export function refreshListings(): void {
-  refresh('listings', 'listing', 'categories');
+  refresh('listings', 'listing', 'categories', 'commissions');
 }

@@ -1,21 +1,13 @@
 import type { Conversation } from '@qaris/contract';
 import { riyadhDay } from '@qaris/market';
 import { space } from '@qaris/tokens';
-import { setStringAsync } from 'expo-clipboard';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useMember } from '@/entities/session';
 import { dayName, useT } from '@/shared/i18n';
+import { copyText } from '@/shared/lib/copy-text';
 import { newId } from '@/shared/lib/new-id';
-import {
-  ActionSheet,
-  Awaiting,
-  MenuAction,
-  NextPageState,
-  Notice,
-  Pill,
-  showToast,
-} from '@/shared/ui';
+import { ActionSheet, Awaiting, MenuAction, NextPageState, Notice, Pill } from '@/shared/ui';
 import { useOutbox } from '../model/chat-state';
 import { useThread, type Line } from '../model/use-thread';
 import { Bubble } from './Bubble';
@@ -92,9 +84,7 @@ export function Thread({ conversation }: { conversation: Conversation }): ReactN
           <MenuAction
             icon="copy-outline"
             label={t('chat.copy')}
-            onPress={() =>
-              void setStringAsync(chosen.text!).then(() => showToast(t('chat.copied')))
-            }
+            onPress={() => copyText(chosen.text!)}
           />
         </ActionSheet>
       )}

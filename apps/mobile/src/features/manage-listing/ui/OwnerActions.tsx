@@ -1,21 +1,34 @@
 import type { Listing } from '@qaris/contract';
+import { canChangeStatus } from '@qaris/market';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { refreshListings } from '@/entities/listing';
-import { api } from '@/shared/api';
+import { api, isFailure, showFailure } from '@/shared/api';
 import { useT } from '@/shared/i18n';
 import { goBack } from '@/shared/lib/navigation';
 import { ActionBar, askToConfirm, Button, showToast } from '@/shared/ui';
+import { DealSheet } from './DealSheet';
+import { RelistButton } from './RelistButton';
 
-export function OwnerActions({ listing: { id } }: { listing: Listing }): ReactNode {
+function showDeals(): void {
+  router.replace('/my-listings?tab=closed');
+}
+
+export function OwnerActions({ listing }: { listing: Listing }): ReactNode {
   const t = useT();
+  const { id, status, dealKind, priceSar } = listing;
+  const [isClosing, setIsClosing] = useState(false);
   const remove = useMutation({
     mutationFn: () => api.deleteListing({ id }),
     onSuccess() {
       showToast(t('listing.deleted'));
       goBack();
       refreshListings();
+    },
+    onError(error) {
+      showFailure(error);
+      if (isFailure(error, 'commission_unpaid')) showDeals();
     },
   });
   const askToDelete = (): void =>
@@ -38,11 +51,25 @@ export function OwnerActions({ listing: { id } }: { listing: Listing }): ReactNo
         onPress={askToDelete}
       />
       <Button
-        flex={2}
-        icon="create-outline"
+        flex={1}
+        look="outlined"
         label={t('common.edit')}
         onPress={() => router.push(`/edit/${id}`)}
       />
+      {canChangeStatus('close', status) && (
+        <Button flex={1.6} label={t(`markClosed.${dealKind}`)} onPress={() => setIsClosing(true)} />
+      )}
+      {canChangeStatus('relist', status) && <RelistButton id={id} isMain />}
+      {isClosing && (
+        <DealSheet
+          title={t(`markClosed.${dealKind}`)}
+          listing={listing}
+          initialAmount={priceSar}
+          save={(body) => api.closeListing({ id, body })}
+          onSaved={showDeals}
+          onClose={() => setIsClosing(false)}
+        />
+      )}
     </ActionBar>
   );
 }

@@ -35,6 +35,14 @@ export function wordNotice(notice: Notification): WordedNotice {
         detail: request ? requestLine(request) : t('request.gone'),
         path: `/request/${refId}`,
       };
+    case 'commission_due':
+      return {
+        icon: 'card',
+        tone: 'warning',
+        title: t('notices.commission_due'),
+        detail: listingTitle,
+        path: `/commission/${refId}`,
+      };
     case 'followed_post':
       return {
         icon: 'pricetag',

@@ -8,6 +8,7 @@ import { Card, Notice, Section } from '@/shared/ui';
 import type { DraftPhoto } from '../model/drafts';
 import { visibleValues } from '../model/use-draft-form';
 import { usePhotoUri } from '../model/use-photo-uri';
+import { GenerateButton } from './GenerateButton';
 
 export function DescriptionStep({
   photos,
@@ -32,6 +33,7 @@ export function DescriptionStep({
         multiline
         isOptional
       />
+      {details && <GenerateButton details={details} />}
       {details && photos[0] && (
         <Section title={t('post.preview')}>
           <Preview details={details} cover={photos[0]} photoCount={photos.length} />

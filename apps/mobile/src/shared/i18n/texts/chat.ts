@@ -50,5 +50,6 @@ export const notices = {
   request_response: { ar: 'عرض من {{name}} على طلبك', en: 'Offer from {{name}} on your request' },
   offer_accepted: { ar: 'قُبل عرضك', en: 'Your offer was accepted' },
   request_matched: { ar: 'اختار صاحب الطلب عرضًا آخر', en: 'Another offer was chosen' },
+  commission_due: { ar: 'عمولة مستحقة على صفقتك', en: 'A commission is due on your deal' },
   followed_post: { ar: 'إعلان جديد من {{name}}', en: 'New listing from {{name}}' },
 } as const satisfies Section;

@@ -103,6 +103,28 @@ export const failure = {
     ar: 'تعذّر تحديد موقعك. ضع دبوسًا على الخريطة أو اختر المدينة.',
     en: 'Your location is not available. Set a pin on the map, or choose the city.',
   },
+  commission_unpaid: {
+    ar: 'سدّد العمولة المستحقة أولًا.',
+    en: 'Pay the commission that is due first.',
+  },
+  already_paid: { ar: 'هذه العمولة مدفوعة.', en: 'This commission is already paid.' },
+  payment_under_way: {
+    ar: 'هناك عملية دفع جارية. انتظر نتيجتها.',
+    en: 'A payment is under way. Wait for its result.',
+  },
+  gateway_failed: {
+    ar: 'بوابة الدفع لا ترد. حاول مرة أخرى.',
+    en: 'The payment gateway did not answer. Try again.',
+  },
+  writer_failed: {
+    ar: 'تعذّرت كتابة الوصف. حاول مرة أخرى أو اكتبه بنفسك.',
+    en: 'The description could not be written. Try again, or write your own.',
+  },
+  not_offered: { ar: 'هذه الخدمة غير متاحة حاليًا.', en: 'This service is not available yet.' },
+  writer_timeout: {
+    ar: 'تأخرت كتابة الوصف. حاول مرة أخرى أو اكتبه بنفسك.',
+    en: 'Writing the description took too long. Try again, or write your own.',
+  },
 } as const satisfies Section<FailureCode>;
 
 export const fieldError = {
@@ -110,6 +132,10 @@ export const fieldError = {
   invalid: { ar: 'القيمة غير صحيحة', en: 'This is not valid' },
   too_short: { ar: 'قصير. أقل عدد للأحرف {{min}}', en: 'Use at least {{min}} characters' },
   too_long: { ar: 'طويل. أقصى عدد للأحرف {{max}}', en: 'Use at most {{max}} characters' },
+  too_few: {
+    ar: 'أضف معلومتين على الأقل في «التفاصيل» أولًا.',
+    en: 'Fill in at least two details first.',
+  },
   too_many: { ar: 'العدد أكبر من المسموح', en: 'That is too many' },
   out_of_range: {
     ar: 'اكتب رقمًا بين {{min}} و{{max}}',

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './chat';
 export * from './common';
+export * from './deals';
 export * from './failures';
 export * from './finding';
 export * from './listings';

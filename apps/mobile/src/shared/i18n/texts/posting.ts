@@ -62,6 +62,12 @@ export const post = {
     ar: 'الحالة، الصيانة، وما يهم الطرف الآخر أن يعرفه.',
     en: 'Condition, service history, and whatever else people will ask.',
   },
+  generate: { ar: 'اكتب الوصف لي', en: 'Generate' },
+  generateHint: {
+    ar: 'يكتبه الذكاء الاصطناعي من تفاصيل إعلانك. راجعه قبل النشر.',
+    en: 'AI writes it from your details. Check it before you publish.',
+  },
+  undo: { ar: 'تراجع', en: 'Undo' },
   preview: { ar: 'هكذا يظهر إعلانك', en: 'How it will look' },
   commission: {
     ar: 'النشر مجاني. عمولة قارس 1% عند إتمام الصفقة فقط.',

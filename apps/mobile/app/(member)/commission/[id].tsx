@@ -1,0 +1,1 @@
+export { CommissionPage as default } from '@/pages/CommissionPage';

@@ -1,0 +1,2 @@
+export * from './ui/Payment';
+export * from './ui/Receipt';
