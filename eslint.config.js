@@ -13,7 +13,8 @@ const LAYERS = {
     ['market', 'tokens'],
     ['contract', 'map'],
   ],
-  apps: [['mobile', 'server']],
+  apps: [['mobile', 'server', 'console']],
+  'apps/console/src': [['shared'], ['features'], ['pages'], ['app']],
   'apps/mobile/src': [
     ['shared'],
     ['entities'],
@@ -22,7 +23,7 @@ const LAYERS = {
     ['pages'],
     ['root', 'native'],
   ],
-  'apps/server/src': [['core'], ['outside'], ['modules'], ['flows']],
+  'apps/server/src': [['core'], ['outside'], ['modules'], ['flows', 'admin']],
   'apps/server/src/modules': [
     ['visibility', 'media', 'descriptions'],
     ['users', 'notifications'],
@@ -89,7 +90,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{apps/mobile,dev/browser}/**/*.{ts,tsx}'],
+    files: ['{apps/mobile,apps/console,dev/browser}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
   },
 );

@@ -13,6 +13,8 @@ export interface DevApp extends App, StandIns {
 const DEV_DEFAULTS = {
   SECRET: 'a secret for development, never for production',
   LOG_LEVEL: 'warn',
+  SUPPORT_EMAIL: 'support@example.com',
+  ANDROID_STORE_URL: 'https://store.example.com/qaris',
   SMS_DAILY_REQUEST_ALERTS: '100',
 };
 const LOCAL_PAGES = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;

@@ -3,6 +3,7 @@ import { localMobile } from '@qaris/market';
 import { runProgram } from '@qaris/server/core/startup';
 import closeWithGrace from 'close-with-grace';
 import getPort from 'get-port';
+import { buildConsole } from './console';
 import { assembleDevApp } from './dev-app';
 import { lanAddress, runExpo, type ExpoProject } from './expo';
 import { chosenDatabase, ensureDatabase } from './local-database';
@@ -41,6 +42,7 @@ await runProgram(async () => {
     console.log('Preparing the sample market…');
     await addSamples(app);
   }
+  await buildConsole();
   await app.listen();
 
   const apiUrl = app.settings.PUBLIC_URL;
@@ -61,6 +63,7 @@ function printAddresses(apiUrl: string, browserAppUrl?: string): void {
     '',
     ...(browserAppUrl ? [`App       ${browserAppUrl}`] : []),
     `API       ${apiUrl}`,
+    `Console   ${apiUrl}/console/`,
     `Dev desk  ${apiUrl}/dev  (one-click logins, and the sign-in codes)`,
     '',
     'Test logins',

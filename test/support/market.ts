@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, later, riyadhDay } from '@qaris/market';
+import { setRole } from '@qaris/server/admin/commands';
 import getPort from 'get-port';
 import { assembleDevApp } from '../../dev/server/dev-app';
 import { dropDatabase, ensureDatabase } from '../../dev/server/local-database';
@@ -127,6 +128,32 @@ export class Market {
     const seller = await this.member();
     const listing = await seller.post({ priceSar: 120_000 });
     return { seller, listing, id: (await seller.closeListing({ id: listing.id, body: {} })).id };
+  }
+
+  async moderator(identity?) {
+    const person = await this.member({ displayName: 'نورة' }, identity);
+    await setRole(this.app.services.db, person.phone ?? person.email, 'moderator');
+    /** Decides the newest case about a target. */
+    const decide = async (targetId, action, reason = 'مخالف للشروط') => {
+      const [{ id, revision }] = await this.sql(
+        'select id, revision from cases where target_id = $1 order by seq desc',
+        targetId,
+      );
+      return person.decideCase({ id, body: { action, reason, revision } });
+    };
+    return { ...person, decide };
+  }
+
+  /** Has new members report a target, and returns them. */
+  async reportBy(count, targetType, targetId) {
+    const reporters = [];
+    while (reporters.length < count) reporters.push(await this.member({ displayName: 'المبلّغ' }));
+    await Promise.all(
+      reporters.map((reporter) =>
+        reporter.report({ body: { targetType, targetId, reason: 'fraud' } }),
+      ),
+    );
+    return reporters;
   }
 
   async connect(person) {

@@ -5,6 +5,7 @@ import { migrate } from './core/db/migrate';
 import { openApiDocument } from './core/http/openapi';
 import { serveRoutes } from './core/http/serve-routes';
 import { createHttpServer } from './core/http/server';
+import { serveFolder } from './core/http/static-files';
 import { runJobs } from './core/jobs';
 import { createLog } from './core/log';
 import { Realtime } from './core/realtime/realtime';
@@ -14,6 +15,8 @@ import { reasonOf, SetupError } from './core/startup';
 import { jobHandlers } from './job-handlers';
 import { chatEvents } from './modules/chat/routes';
 import { servePhotos } from './modules/media/routes';
+import { serveSite } from './modules/site/routes';
+import { CONSOLE_FOLDER } from './paths';
 import { routeHandlers } from './route-handlers';
 import { createServices, type Outside, type Services } from './services';
 
@@ -36,8 +39,10 @@ export async function assembleApp(settings: Settings, outside: Outside): Promise
   const authenticate: Authenticate = (token) => services.sessions.authenticate(token);
   const openApi = JSON.stringify(openApiDocument(settings.PUBLIC_URL));
 
-  serveRoutes(http, routeHandlers(services), authenticate);
+  serveRoutes(http, routeHandlers(services, settings), authenticate);
   serveEvents(realtime, chatEvents(services.chat), authenticate, log);
+  serveSite(http, settings, services.catalogue);
+  serveFolder(http, '/console', CONSOLE_FOLDER);
   servePhotos(http, services.media);
   http.get('/openapi.json', (_, reply) => reply.type('application/json').send(openApi));
   const jobs = await runJobs(db, jobHandlers(services), log);

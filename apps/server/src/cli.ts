@@ -1,13 +1,17 @@
-import { toMoney } from '@qaris/market';
-import { Command } from 'commander';
+import { PLATFORMS, type Platform } from '@qaris/contract';
+import { Argument, Command } from 'commander';
+import {
+  applyMigrations,
+  liftSuspension,
+  listRefunds,
+  setRole,
+  setVersions,
+} from './admin/commands';
 import { connectDatabase, type Database } from './core/db/database';
-import { migrate } from './core/db/migrate';
 import { DatabaseSettings, readSettings } from './core/settings';
 import { runProgram } from './core/startup';
-import { findRefundsDue } from './modules/deals/sessions-repository';
 
-/** Runs one command against the database, and prints what it says. */
-function report(command: (db: Database) => Promise<string>): Promise<void> {
+function run(command: (db: Database) => Promise<string>): Promise<void> {
   return runProgram(async () => {
     const db = await connectDatabase(readSettings(DatabaseSettings, process.env).DATABASE_URL);
     console.log(await command(db));
@@ -20,24 +24,34 @@ const program = new Command('npm run admin --').description("The operator's comm
 program
   .command('migrate')
   .description('bring the database up to date')
-  .action(() =>
-    report(async (db) => {
-      const applied = await migrate(db);
-      return applied.length > 0 ? `Applied ${applied.join(', ')}.` : 'The database is up to date.';
-    }),
-  );
+  .action(() => run(applyMigrations));
+
+program
+  .command('grant-moderator <phone-or-email>')
+  .description('let an account use the console')
+  .action((address: string) => run((db) => setRole(db, address, 'moderator')));
+
+program
+  .command('revoke-moderator <phone-or-email>')
+  .description('take that right away')
+  .action((address: string) => run((db) => setRole(db, address, 'user')));
+
+program
+  .command('lift-suspension <phone-or-email>')
+  .description('make a suspended account active')
+  .action((address: string) => run((db) => liftSuspension(db, address)));
+
+program
+  .command('app-version')
+  .description("show or set the app's versions")
+  .addArgument(new Argument('<platform>').choices(PLATFORMS))
+  .option('--latest <version>', 'older apps are offered an update')
+  .option('--minimum <version>', 'older apps must update')
+  .action((platform: Platform, changes: object) => run((db) => setVersions(db, platform, changes)));
 
 program
   .command('refunds')
   .description('list confirmed payments that paid no commission')
-  .action(() =>
-    report(async (db) => {
-      const lines = (await findRefundsDue(db)).map(
-        ({ paymentId, sessionId, minorUnits, currency }) =>
-          `${toMoney(BigInt(minorUnits))} ${currency}  payment ${paymentId}  reference ${sessionId}`,
-      );
-      return lines.join('\n') || 'No refunds are due.';
-    }),
-  );
+  .action(() => run(listRefunds));
 
 await program.parseAsync();

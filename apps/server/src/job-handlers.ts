@@ -7,6 +7,7 @@ export function jobHandlers(services: Services): JobHandlers {
     tellFollowers: ({ listingId, ownerId }) => services.follows.tellFollowers(listingId, ownerId),
     tellProviders: ({ requestId }) => services.dispatch.tellProviders(requestId),
     textProvider: ({ requestId, userId }) => services.requestTexts.send(requestId, userId),
+    mailModerator: ({ caseId, moderatorId }) => services.moderatorAlerts.send(caseId, moderatorId),
     checkPayments: () => services.reconciler.checkAllDue(),
     async tidyUp() {
       await services.notifications.forgetOld();

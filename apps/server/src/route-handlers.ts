@@ -1,6 +1,7 @@
 import type { Routes } from '@qaris/contract';
 import type { Handlers } from './core/http/handlers';
 import { Refusal } from './core/refusal';
+import type { Settings } from './core/settings';
 import { flowHandlers } from './flows/routes';
 import { chatHandlers } from './modules/chat/routes';
 import { dealHandlers } from './modules/deals/routes';
@@ -8,12 +9,14 @@ import { descriptionHandlers } from './modules/descriptions/routes';
 import { followingHandlers } from './modules/following/routes';
 import { listingHandlers } from './modules/listings/routes';
 import { mediaHandlers } from './modules/media/routes';
+import { moderationHandlers } from './modules/moderation/routes';
 import { notificationHandlers } from './modules/notifications/routes';
 import { requestHandlers } from './modules/requests/routes';
+import { appHandlers } from './modules/site/routes';
 import { userHandlers } from './modules/users/routes';
 import type { Services } from './services';
 
-export function routeHandlers(services: Services): Handlers<Routes> {
+export function routeHandlers(services: Services, settings: Settings): Handlers<Routes> {
   return {
     async checkHealth() {
       await services.db.pool.query('select 1').catch((error: unknown) => {
@@ -30,6 +33,8 @@ export function routeHandlers(services: Services): Handlers<Routes> {
     ...requestHandlers(services),
     ...descriptionHandlers(services.descriptions),
     ...dealHandlers(services.commissions, services.checkouts, services.reconciler),
+    ...moderationHandlers(services.reports, services.caseQueue, services.decisions),
+    ...appHandlers(services.db, settings),
     ...flowHandlers(services),
   };
 }

@@ -7,6 +7,7 @@ import type { Settings } from './core/settings';
 import { Codes } from './modules/auth/codes';
 import { CodeCourier } from './modules/auth/courier';
 import { Sessions } from './modules/auth/sessions';
+import { UnsettledIdentities } from './modules/auth/unsettled';
 import { Inbox } from './modules/chat/inbox';
 import { Chat } from './modules/chat/service';
 import { Checkouts } from './modules/deals/checkout';
@@ -19,6 +20,10 @@ import { Catalogue } from './modules/listings/catalogue';
 import { Listings } from './modules/listings/service';
 import { MediaLinks } from './modules/media/links';
 import { Media } from './modules/media/service';
+import { ModeratorAlerts } from './modules/moderation/alerts';
+import { Decisions } from './modules/moderation/decisions';
+import { CaseQueue } from './modules/moderation/queue';
+import { Reports } from './modules/moderation/reports';
 import { Notifications } from './modules/notifications/service';
 import { Board } from './modules/requests/board';
 import { Dispatch } from './modules/requests/dispatch';
@@ -84,6 +89,16 @@ export function createServices(
   const reconciler = new Reconciler(db, clock, gateway);
   const checkouts = new Checkouts(db, clock, settings.PUBLIC_URL, reconciler);
   const commissions = new Commissions(db, clock, notifications, catalogue, listings, reconciler);
+  const unsettled = new UnsettledIdentities(keyring);
+  const reports = new Reports(db, clock, quotas, media, notifications, listings);
+  const decisions = new Decisions(db, clock, media, notifications, {
+    users,
+    listings,
+    chat,
+    requests,
+  });
+  const caseQueue = new CaseQueue(db, clock, links);
+  const moderatorAlerts = new ModeratorAlerts(db, mail, settings.PUBLIC_URL);
   return {
     db,
     realtime,
@@ -110,5 +125,10 @@ export function createServices(
     reconciler,
     checkouts,
     commissions,
+    unsettled,
+    reports,
+    decisions,
+    caseQueue,
+    moderatorAlerts,
   };
 }

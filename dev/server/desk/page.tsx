@@ -16,6 +16,7 @@ export function deskPage({ writer, gateway }: StandIns, browserAppUrl?: string):
             <a href={browserAppUrl}>Open the app</a> ·{' '}
           </>
         )}
+        <a href="/console/">Console</a> · <a href="/">Public site</a> ·{' '}
         <a href="/openapi.json">OpenAPI</a>
       </header>
       <section>
@@ -29,7 +30,7 @@ export function deskPage({ writer, gateway }: StandIns, browserAppUrl?: string):
                   {localMobile(phone)} · {about}
                 </small>
               </span>
-              {browserAppUrl && (
+              {(browserAppUrl || phone === SAMPLE_ACCOUNTS.moderator.phone) && (
                 <a href={`/dev/open?phone=${encodeURIComponent(phone)}`} target="_blank">
                   Open as
                 </a>

@@ -31,8 +31,15 @@ export function serveDesk(
     reply.type('text/html').send(outboxPage(standIns.outbox)),
   );
   http.post('/dev/sign-in', ({ body }) => signIn(body));
-  http.get('/dev/open', async ({ query }, reply) => {
+  http.get('/dev/open', { helmet: false }, async ({ query }, reply) => {
     const { accessToken, user } = await signIn(query);
+    if (user.role === 'moderator') {
+      return reply
+        .type('text/html')
+        .send(
+          `<script>sessionStorage['qaris.console.token'] = '${accessToken}'; location.replace('/console/')</script>`,
+        );
+    }
     return reply.redirect(`${found(browserAppUrl)}/#token=${accessToken}&userId=${user.id}`);
   });
 }

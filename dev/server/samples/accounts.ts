@@ -80,6 +80,18 @@ export const SAMPLE_ACCOUNTS = {
     city: 'jubail',
     about: 'Cold store and container hire',
   },
+  suspect: {
+    phone: '+966500000013',
+    displayName: 'عروض لا تفوّت',
+    city: 'jeddah',
+    about: 'Reported seller',
+  },
+  moderator: {
+    phone: '+966500000099',
+    displayName: 'نورة المشرفة',
+    city: 'riyadh',
+    about: 'Moderator',
+  },
 } satisfies Record<string, SampleAccount>;
 
 export type SampleAccountKey = keyof typeof SAMPLE_ACCOUNTS;

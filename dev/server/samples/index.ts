@@ -5,6 +5,7 @@ import { SAMPLE_ACCOUNTS } from './accounts';
 import { addChats } from './chats';
 import { SAMPLE_LISTINGS } from './listings';
 import { drawPicture } from './pictures';
+import { addReports } from './reports';
 import { addRequests } from './requests';
 import type { UserIds } from './sample-ids';
 import { sampleUser } from './users';
@@ -16,6 +17,7 @@ export async function addSamples(app: DevApp): Promise<void> {
   await addListings(app, userIds);
   await addRequests(app, userIds);
   await addChats(app, userIds);
+  await addReports(app, userIds);
   app.clock.shift = 0;
 }
 

@@ -21,6 +21,7 @@ export const ERRORS = {
   commission_unpaid: [409, 'Pay the commission that is due first.'],
   already_paid: [409, 'This commission is already paid.'],
   payment_under_way: [409, 'A payment is under way. Wait for its result.'],
+  already_reviewed: [409, 'Your report on this was reviewed, and it has not changed since.'],
   too_large: [413, 'The request is too large.'],
   image_too_large: [413, 'A photo may be at most 15 MB and 50 megapixels.'],
   not_an_image: [415, 'The file is not a JPEG or PNG image.'],

@@ -1,3 +1,5 @@
+import { accountRoutes } from './routes/account';
+import { appRoutes } from './routes/app';
 import { authRoutes } from './routes/auth';
 import { blockRoutes } from './routes/blocks';
 import { chatRoutes } from './routes/chat';
@@ -6,9 +8,11 @@ import { descriptionRoutes } from './routes/descriptions';
 import { followingRoutes } from './routes/following';
 import { listingRoutes } from './routes/listings';
 import { mediaRoutes } from './routes/media';
+import { moderationRoutes } from './routes/moderation';
 import { notificationRoutes } from './routes/notifications';
 import { offerRoutes } from './routes/offers';
 import { providerRoutes } from './routes/providers';
+import { reportRoutes } from './routes/reports';
 import { requestRoutes } from './routes/requests';
 import { serviceRoutes } from './routes/service';
 import { userRoutes } from './routes/users';
@@ -29,6 +33,10 @@ export const ROUTES = {
   ...providerRoutes,
   ...dealRoutes,
   ...descriptionRoutes,
+  ...reportRoutes,
+  ...moderationRoutes,
+  ...appRoutes,
+  ...accountRoutes,
 };
 
 export type Routes = typeof ROUTES;

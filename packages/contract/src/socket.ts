@@ -34,6 +34,8 @@ export type ClientToServer = {
 export interface ServerToClient {
   'message:new': (message: Message) => void;
   'conversation:read': (mark: { conversationId: string; userId: string; seq: number }) => void;
+  /** A moderator hid or restored a message, or the other member deleted their account. */
+  'conversation:changed': (change: { conversationId: string }) => void;
   'notification:new': (notification: Notification) => void;
   'request:changed': (change: { requestId: string }) => void;
   'block:changed': (change: { userId: string; isBlocked: boolean }) => void;

@@ -9,3 +9,5 @@ export interface Named {
 export function nameIn(language: Language, named: Named): string {
   return language === 'ar' ? named.nameAr : named.nameEn;
 }
+
+export type Bilingual = Record<Language, string>;

@@ -15,6 +15,7 @@ interface JobPayloads {
   tellFollowers: { listingId: string; ownerId: string };
   tellProviders: { requestId: string };
   textProvider: { requestId: string; userId: string };
+  mailModerator: { caseId: string; moderatorId: string };
   checkPayments: object;
   tidyUp: object;
 }

@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
-type Purpose = 'code' | 'code-key' | 'media-link' | 'quota';
+type Purpose = 'code' | 'code-key' | 'identity' | 'media-link' | 'quota';
 
 /** Keyed hashes under the server's secret. A hash made for one purpose is useless for another. */
 export class Keyring {

@@ -5,6 +5,8 @@ export const HttpUrl = z.url({ protocol: /^https?$/ }).overwrite((url) => url.re
 
 const count = z.coerce.number().int().min(0);
 
+const list = z.string().transform((text) => text.split(',').map((entry) => entry.trim()));
+
 export const DatabaseSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must begin with postgres://'),
 });
@@ -14,9 +16,7 @@ export const Settings = DatabaseSettings.extend({
   PUBLIC_URL: HttpUrl,
   HOST: z.string().default('127.0.0.1'),
   PORT: count.max(65535).default(3000),
-  TRUSTED_PROXIES: z
-    .string()
-    .transform((list) => list.split(',').map((address) => address.trim()))
+  TRUSTED_PROXIES: list
     .pipe(
       z.array(
         z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses or ranges'),
@@ -26,6 +26,11 @@ export const Settings = DatabaseSettings.extend({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SMS_DAILY_CODES: count.default(5000),
   SMS_DAILY_REQUEST_ALERTS: count.default(0),
+  SUPPORT_EMAIL: z.email(),
+  IOS_STORE_URL: HttpUrl.optional(),
+  ANDROID_STORE_URL: HttpUrl.optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERT_SHA256: list.default([]),
 });
 export type Settings = z.output<typeof Settings>;
 

@@ -2,6 +2,7 @@ import type { CodeSent, User } from '@qaris/contract';
 import type { Viewer } from '../core/access';
 import type { Challenge } from '../modules/auth/codes';
 import type { Services } from '../services';
+import { resumeStanding } from './resume-standing';
 
 export async function requestPhoneCode(
   { db, codes, commissions }: Services,
@@ -14,14 +15,15 @@ export async function requestPhoneCode(
 }
 
 export function changePhone(
-  { codes, users, commissions }: Services,
+  services: Services,
   viewer: Viewer,
   phone: string,
   code: string,
 ): Promise<User> {
+  const { codes, users, commissions } = services;
   return codes.redeem(challengeFor(viewer, phone), code, async (tx) => {
     await commissions.checkNothingOwed(tx, { sellerId: viewer.id });
-    return users.setPhone(tx, viewer.id, phone);
+    return resumeStanding(services, tx, await users.setPhone(tx, viewer.id, phone), phone);
   });
 }
 

@@ -54,6 +54,7 @@ export const ListingCard = z.object({
   thumbnailUrl: z.string(),
   photoCount: z.int(),
   status: z.enum(LISTING_STATUSES),
+  hiddenReason: z.string().nullable().describe('Null for a hidden listing that awaits review.'),
   createdAt: Timestamp,
 });
 export type ListingCard = z.infer<typeof ListingCard>;

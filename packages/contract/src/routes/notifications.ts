@@ -1,3 +1,4 @@
+import { REPORT_TARGETS } from '@qaris/market';
 import * as z from 'zod';
 import { Timestamp, Uuid } from '../outputs';
 import { pageOf, PageQuery } from '../paging';
@@ -12,8 +13,20 @@ const NOTIFICATION_TYPES = [
   'offer_accepted',
   'request_matched',
   'commission_due',
+  'moderation',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+const MODERATION_OUTCOMES = [
+  'auto_hidden',
+  'hidden',
+  'cleared',
+  'suspended',
+  'unsuspended',
+  'report_actioned',
+  'report_dismissed',
+] as const;
+export type ModerationOutcome = (typeof MODERATION_OUTCOMES)[number];
 
 /** It carries facts and no sentence, so that each reader sees it in their own language. */
 export const Notification = z.object({
@@ -25,6 +38,13 @@ export const Notification = z.object({
   actorName: z.string().nullable(),
   listingTitle: z.string().nullable(),
   request: RequestBrief.nullable(),
+  moderation: z
+    .object({
+      outcome: z.enum(MODERATION_OUTCOMES),
+      targetType: z.enum(REPORT_TARGETS),
+      reason: z.string().nullable(),
+    })
+    .nullable(),
 });
 export type Notification = z.infer<typeof Notification>;
 

@@ -1,6 +1,4 @@
-import type { Language } from '../language';
-
-type Bilingual = Record<Language, string>;
+import type { Bilingual } from '../language';
 
 export interface Policy {
   title: Bilingual;

@@ -1,4 +1,14 @@
-import type { Commission, NotificationType, PaymentFailure, User } from '@qaris/contract';
+import type {
+  Commission,
+  ModerationAction,
+  Notification,
+  NotificationType,
+  PaymentFailure,
+  Platform,
+  Report,
+  Snapshot,
+  User,
+} from '@qaris/contract';
 import type {
   CategoryId,
   DealKind,
@@ -8,6 +18,7 @@ import type {
   ListingType,
   Money,
   RatePeriod,
+  ReportTarget,
   RequestType,
   Specs,
   TempClass,
@@ -16,6 +27,11 @@ import type { Generated, GeneratedAlways } from 'kysely';
 
 /** `pg` hands 64-bit integers over as text. */
 type BigInteger = string;
+
+export interface StoredSnapshot extends Omit<Snapshot, 'photos' | 'messages'> {
+  photoIds: string[];
+  messages: (Omit<Snapshot['messages'][number], 'photo'> & { photoId: string | null })[];
+}
 
 /** The tables as `migrations/` leaves them, with their names in camel case. */
 export interface Tables {
@@ -43,7 +59,7 @@ export interface Tables {
   sessions: { tokenHash: string; userId: string; lastUsedAt: Instant };
   signInCodes: { key: string; codeHash: string; tries: Generated<number>; sentAt: Instant };
   dailyQuotas: { day: string; key: string; used: number };
-  uploads: { id: string; ownerId: string; discardAfter: Instant | null };
+  uploads: { id: string; ownerId: string | null; discardAfter: Instant | null };
   attachments: { recordId: string; uploadId: string; isPublic: boolean };
   listings: {
     id: Generated<string>;
@@ -52,6 +68,8 @@ export interface Tables {
     ownerStatus: Generated<User['status']>;
     draftId: string | null;
     status: Generated<ListingStatus>;
+    statusBeforeHiding: ListingStatus | null;
+    hiddenReason: string | null;
     isListed: GeneratedAlways<boolean>;
     categoryId: CategoryId;
     dealKind: DealKind;
@@ -109,6 +127,7 @@ export interface Tables {
     refId: string;
     actorId: string | null;
     listingId: string | null;
+    moderation: Notification['moderation'];
     read: Generated<boolean>;
     createdAt: Instant;
   };
@@ -212,5 +231,42 @@ export interface Tables {
     createdAt: Instant;
   };
   refundsDue: { paymentId: string; sessionId: string; minorUnits: BigInteger; currency: string };
+  cases: {
+    id: Generated<string>;
+    seq: Generated<BigInteger>;
+    targetType: ReportTarget;
+    targetId: string;
+    refId: string;
+    ownerId: string | null;
+    label: string;
+    searchText: string;
+    status: Generated<Report['status']>;
+    isAutoHidden: Generated<boolean>;
+    revision: Generated<number>;
+    createdAt: Instant;
+  };
+  reports: {
+    id: string;
+    caseId: string;
+    reporterId: string | null;
+    reason: Report['reason'];
+    note: string | null;
+    snapshot: StoredSnapshot;
+    createdAt: Instant;
+  };
+  decisions: {
+    seq: GeneratedAlways<BigInteger>;
+    caseId: string;
+    moderatorId: string | null;
+    action: ModerationAction;
+    reason: string;
+    createdAt: Instant;
+  };
+  unsettledIdentities: {
+    identityHash: string;
+    suspensionReason: string | null;
+    commissionIds: string[];
+  };
+  appVersions: { platform: Platform; latest: string; minimum: string };
   categoryCounts: { categoryId: CategoryId; activeCount: number };
 }

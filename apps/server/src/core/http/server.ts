@@ -46,7 +46,12 @@ export async function createHttpServer(
   });
   await http.register(helmet, {
     crossOriginResourcePolicy: false,
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    contentSecurityPolicy: {
+      directives: {
+        upgradeInsecureRequests: null,
+        imgSrc: ["'self'", 'data:', new URL(settings.PUBLIC_URL).origin],
+      },
+    },
   });
   await http.register(multipart, {
     throwFileSizeLimit: false,

@@ -57,6 +57,10 @@ export class Realtime {
     this.io.in(sessionRoom(tokenHash)).disconnectSockets(true);
   }
 
+  dropUser(userId: string): void {
+    this.io.in(userRoom(userId)).disconnectSockets(true);
+  }
+
   private tellHere([rooms, event, ...payload]: Telling): void {
     this.io.local.to(rooms).emit(event, ...payload);
   }

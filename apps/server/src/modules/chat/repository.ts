@@ -1,6 +1,6 @@
 import type { Conversation, Page, PageQuery } from '@qaris/contract';
 import type { Instant } from '@qaris/market';
-import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder, type Nullable, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tx } from '../../core/db/database';
 import { newestFirst } from '../../core/db/paging';
 import type { Tables } from '../../core/db/tables';
@@ -161,14 +161,52 @@ export function advanceReadMark(
     .updateTable('conversationMembers')
     .set({ readSeq: sql`greatest(read_seq, least(${seq}, received_seq))` })
     .where((eb) => eb.and({ userId, conversationId }))
-    .returning([
-      'readSeq',
-      'receivedSeq',
-      sql<
-        string[]
-      >`array(select user_id from conversation_members where conversation_id = ${conversationId})`.as(
-        'memberIds',
-      ),
-    ])
+    .returning(['readSeq', 'receivedSeq', memberIdsOf(conversationId)])
     .executeTakeFirst();
+}
+
+export function setHidden(
+  tx: Tx,
+  id: string,
+  isHidden: boolean,
+): Promise<{ conversationId: string; memberIds: string[] } | undefined> {
+  return tx
+    .updateTable('messages')
+    .set({ isHidden })
+    .where('id', '=', id)
+    .returning(['conversationId', memberIdsOf(sql.ref('messages.conversationId'))])
+    .executeTakeFirst();
+}
+
+/** Returns the members who stay. Their unread marks go, as the messages that they counted will. */
+export async function leaveAll(
+  tx: Tx,
+  userId: string,
+): Promise<{ userId: string; conversationId: string }[]> {
+  const joined = tx
+    .selectFrom('conversationMembers')
+    .select('conversationId')
+    .where('userId', '=', userId);
+  await tx
+    .deleteFrom('conversations')
+    .where('id', 'in', joined)
+    .where(
+      sql<boolean>`not exists(select from conversation_members where conversation_id = id and user_id <> ${userId})`,
+    )
+    .execute();
+  return tx
+    .updateTable('conversationMembers')
+    .set({ readSeq: sql`received_seq` })
+    .where('conversationId', 'in', joined)
+    .where('userId', '<>', userId)
+    .returning(['userId', 'conversationId'])
+    .execute();
+}
+
+function memberIdsOf(conversationId: unknown): AliasedRawBuilder<string[], 'memberIds'> {
+  return sql<
+    string[]
+  >`array(select user_id from conversation_members where conversation_id = ${conversationId})`.as(
+    'memberIds',
+  );
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Message, NewMessage, Page, PageQuery } from '@qaris/contract';
 import type { Clock } from '../../core/clock';
-import { violates, type Database, type Db } from '../../core/db/database';
+import { afterCommit, violates, type Database, type Db, type Tx } from '../../core/db/database';
 import { mapPage } from '../../core/db/paging';
 import type { Realtime } from '../../core/realtime/realtime';
 import { found, Refusal } from '../../core/refusal';
@@ -60,6 +60,20 @@ export class Chat {
     this.realtime.tell(memberIds, 'conversation:read', { conversationId, userId, seq: readSeq });
   }
 
+  async setHidden(tx: Tx, messageId: string, isHidden: boolean): Promise<void> {
+    const changed = await repository.setHidden(tx, messageId, isHidden);
+    if (changed) this.announceChange(tx, changed.memberIds, changed.conversationId);
+  }
+
+  async leaveAll(tx: Tx, leaverId: string): Promise<void> {
+    for (const { userId, conversationId } of await repository.leaveAll(tx, leaverId))
+      this.announceChange(tx, [userId], conversationId);
+  }
+
+  private announceChange(tx: Tx, userIds: string[], conversationId: string): void {
+    afterCommit(tx, () => this.realtime.tell(userIds, 'conversation:changed', { conversationId }));
+  }
+
   private store(
     id: string,
     senderId: string,
@@ -109,6 +123,7 @@ export class Chat {
       actorName: senderName,
       listingTitle,
       request,
+      moderation: null,
     });
   }
 }

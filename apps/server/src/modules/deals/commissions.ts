@@ -1,7 +1,7 @@
 import type { Commission, Page, PageQuery } from '@qaris/contract';
 import { commissionOn, type Money } from '@qaris/market';
 import type { Clock } from '../../core/clock';
-import type { Database, Db } from '../../core/db/database';
+import type { Database, Db, Tx } from '../../core/db/database';
 import { found, invalid, Refusal } from '../../core/refusal';
 import type { Catalogue } from '../listings/catalogue';
 import type { Listings } from '../listings/service';
@@ -9,6 +9,8 @@ import type { Notifications } from '../notifications/service';
 import type { Reconciler } from './reconciler';
 import * as repository from './repository';
 import { findSession } from './sessions-repository';
+
+type Debtor = Parameters<typeof repository.findUnpaid>[1];
 
 export class Commissions {
   constructor(
@@ -89,8 +91,16 @@ export class Commissions {
     return { items: await this.withListings(sellerId, items), nextCursor };
   }
 
-  async checkNothingOwed(db: Db, on: { sellerId: string } | { listingId: string }): Promise<void> {
-    if (await repository.findUnpaid(db, on)) throw new Refusal('commission_unpaid');
+  async unpaidIds(db: Db, on: Debtor): Promise<string[]> {
+    return (await repository.findUnpaid(db, on)).map(({ id }) => id);
+  }
+
+  reassign(tx: Tx, ids: string[], sellerId: string): Promise<void> {
+    return repository.adoptOwnerless(tx, ids, sellerId);
+  }
+
+  async checkNothingOwed(db: Db, on: Debtor): Promise<void> {
+    if ((await this.unpaidIds(db, on)).length > 0) throw new Refusal('commission_unpaid');
   }
 
   private async withListings(

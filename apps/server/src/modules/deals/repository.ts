@@ -40,13 +40,13 @@ export function findCommissions(
 export function findUnpaid(
   db: Db,
   on: { sellerId: string } | { listingId: string },
-): Promise<{ id: string } | undefined> {
+): Promise<{ id: string }[]> {
   return db
     .selectFrom('commissions')
     .select('id')
     .where((eb) => eb.and(on))
     .where('status', '<>', 'paid')
-    .executeTakeFirst();
+    .execute();
 }
 
 /** Every change to a commission, its sessions or its attempts is made under this lock. */
@@ -72,4 +72,13 @@ export async function logCorrection(
   correction: Tables['commissionCorrections'],
 ): Promise<void> {
   await tx.insertInto('commissionCorrections').values(correction).execute();
+}
+
+export async function adoptOwnerless(tx: Tx, ids: string[], sellerId: string): Promise<void> {
+  await tx
+    .updateTable('commissions')
+    .set({ sellerId })
+    .where(sql<boolean>`id = any(${ids})`)
+    .where('sellerId', 'is', null)
+    .execute();
 }

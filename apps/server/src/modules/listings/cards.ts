@@ -16,6 +16,7 @@ export const CARD_COLUMNS = [
   'listings.specs',
   'listings.route',
   'listings.status',
+  'listings.hiddenReason',
   'listings.createdAt',
   sql<string>`listings.photo_ids[1]`.as('coverId'),
   sql<number>`cardinality(listings.photo_ids)`.as('photoCount'),

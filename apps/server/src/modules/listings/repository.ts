@@ -1,6 +1,6 @@
 import type { ListingInput, OwnListingsQuery, Page } from '@qaris/contract';
-import { listingWords, makeKey, type Money } from '@qaris/market';
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import { listingWords, makeKey, type ListingStatus, type Money } from '@qaris/market';
+import { sql, type Insertable, type Selectable, type Updateable, type UpdateObject } from 'kysely';
 import type { Db, Tx } from '../../core/db/database';
 import { newestFirst } from '../../core/db/paging';
 import { prepared, type Slots } from '../../core/db/prepared';
@@ -74,6 +74,21 @@ export async function updateListing(
   changes: Updateable<Tables['listings']>,
 ): Promise<void> {
   await tx.updateTable('listings').set(changes).where('id', '=', id).execute();
+}
+
+/** Does nothing to a listing that is in none of these statuses. */
+export async function updateIfIn(
+  tx: Tx,
+  id: string,
+  statuses: ListingStatus[],
+  changes: UpdateObject<Tables, 'listings'>,
+): Promise<void> {
+  await tx
+    .updateTable('listings')
+    .set(changes)
+    .where('id', '=', id)
+    .where('status', 'in', statuses)
+    .execute();
 }
 
 export const findListing = prepared(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ListingInput, type ListingChanges } from '@qaris/contract';
 import { canChangeStatus, fitToCategory, STATUS_CHANGES, type ListingAction } from '@qaris/market';
+import { sql } from 'kysely';
 import type { Clock } from '../../core/clock';
 import type { Database, Tx } from '../../core/db/database';
 import { queueJob } from '../../core/jobs';
@@ -73,6 +74,20 @@ export class Listings {
     const listing = await this.lockOwn(tx, ownerId, id, action);
     await repository.updateListing(tx, id, { status: STATUS_CHANGES[action].to });
     return listing;
+  }
+
+  /** For moderation alone. A listing that is hidden already only takes the new reason. */
+  async hide(tx: Tx, id: string, hiddenReason: string | null): Promise<void> {
+    const { from, to } = STATUS_CHANGES.hide;
+    await repository.updateIfIn(tx, id, from, { status: to, statusBeforeHiding: sql`status` });
+    await repository.updateIfIn(tx, id, [to], { hiddenReason });
+  }
+
+  unhide(tx: Tx, id: string): Promise<void> {
+    return repository.updateIfIn(tx, id, STATUS_CHANGES.unhide.from, {
+      status: sql`status_before_hiding`,
+      hiddenReason: null,
+    });
   }
 
   /** The row stays, emptied, for the chats and commissions that point to it. */

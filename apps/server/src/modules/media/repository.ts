@@ -1,6 +1,9 @@
 import type { Instant } from '@qaris/market';
+import { sql } from 'kysely';
 import type { Db, Tx } from '../../core/db/database';
 import { prepared, type Slots } from '../../core/db/prepared';
+
+const IS_UNATTACHED = sql<boolean>`not exists(select from attachments where upload_id = uploads.id)`;
 
 export async function insertUpload(
   db: Db,
@@ -10,7 +13,10 @@ export async function insertUpload(
 }
 
 /** Locks the uploads, so that none is deleted while it is being attached elsewhere. */
-export function lockUploads(tx: Tx, ids: string[]): Promise<{ id: string; ownerId: string }[]> {
+export function lockUploads(
+  tx: Tx,
+  ids: string[],
+): Promise<{ id: string; ownerId: string | null }[]> {
   return tx
     .selectFrom('uploads')
     .select(['id', 'ownerId'])
@@ -52,15 +58,32 @@ export async function detach(tx: Tx, recordId: string, ids: string[]): Promise<{
   return tx
     .deleteFrom('uploads')
     .where('id', 'in', ids)
-    .where((eb) =>
-      eb.not(eb.exists(eb.selectFrom('attachments').whereRef('uploadId', '=', 'uploads.id'))),
-    )
+    .where(IS_UNATTACHED)
     .returning('id')
     .execute();
 }
 
 export function deleteNeverAttached(tx: Tx, now: Instant): Promise<{ id: string }[]> {
   return tx.deleteFrom('uploads').where('discardAfter', '<', now).returning('id').execute();
+}
+
+/** Returns the uploads that are gone. Those that a report holds stay, with no owner. */
+export async function disown(tx: Tx, ownerId: string): Promise<{ id: string }[]> {
+  await tx
+    .deleteFrom('attachments')
+    .using('uploads')
+    .whereRef('uploads.id', '=', 'uploadId')
+    .where('ownerId', '=', ownerId)
+    .where(sql<boolean>`not exists(select from reports where reports.id = record_id)`)
+    .execute();
+  const gone = await tx
+    .deleteFrom('uploads')
+    .where('ownerId', '=', ownerId)
+    .where(IS_UNATTACHED)
+    .returning('id')
+    .execute();
+  await tx.updateTable('uploads').set({ ownerId: null }).where('ownerId', '=', ownerId).execute();
+  return gone;
 }
 
 export const findPublicAttachment = prepared((db, { uploadId }: Slots<{ uploadId: string }>) =>

@@ -75,6 +75,22 @@ export class Media {
     await this.release(tx, recordId, current);
   }
 
+  /** Holds the photos privately for a report, whatever their owner does with them meanwhile. */
+  async keepAsEvidence(tx: Tx, reportId: string, uploadIds: string[]): Promise<void> {
+    const uploads = await repository.lockUploads(tx, uploadIds);
+    if (uploads.length > 0)
+      await repository.attach(
+        tx,
+        reportId,
+        uploads.map(({ id }) => id),
+        false,
+      );
+  }
+
+  async deleteAllButEvidence(tx: Tx, ownerId: string): Promise<void> {
+    await queueDeletion(tx, await repository.disown(tx, ownerId));
+  }
+
   async read(
     fileName: string,
     query: Record<string, unknown>,

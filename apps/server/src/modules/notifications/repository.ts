@@ -13,6 +13,7 @@ export interface Notice {
   /** Whose doing it is. A block between them and a reader hides it. */
   actorId?: string;
   listingId?: string;
+  moderation?: Notification['moderation'];
 }
 
 /** A query whose one column holds user ids. */
@@ -61,6 +62,7 @@ function shownTo(
       'type',
       'refId',
       'read',
+      'moderation',
       'createdAt',
       eb
         .selectFrom('users')
@@ -114,4 +116,14 @@ export async function markRead(
 
 export async function deleteBefore(db: Db, moment: Instant): Promise<void> {
   await db.deleteFrom('notifications').where('createdAt', '<', moment).execute();
+}
+
+/** Other people's notifications that came from this user, or are about something of theirs. */
+export async function deleteAbout(tx: Tx, userId: string): Promise<void> {
+  await sql`
+    delete from notifications where actor_id = ${userId} or type = 'moderation' and ref_id = any(array(
+      select ${userId}::uuid
+      union all select id from listings where owner_id = ${userId}
+      union all select id from requests where owner_id = ${userId}
+    ))`.execute(tx);
 }

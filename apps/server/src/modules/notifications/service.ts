@@ -61,6 +61,10 @@ export class Notifications {
     return repository.markRead(db, userId, which);
   }
 
+  forgetAbout(tx: Tx, userId: string): Promise<void> {
+    return repository.deleteAbout(tx, userId);
+  }
+
   forgetOld(): Promise<void> {
     return repository.deleteBefore(this.db, later(this.clock.now(), -KEPT_FOR));
   }

@@ -33,6 +33,15 @@ export function lockUser(tx: Tx, id: string): Promise<UserRow | undefined> {
     .executeTakeFirst();
 }
 
+/** Unlike `lockUser`, this also holds back new rows that would refer to the user. */
+export function lockUserFully(tx: Tx, id: string): Promise<UserRow | undefined> {
+  return tx.selectFrom('users').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+}
+
+export async function deleteUser(tx: Tx, id: string): Promise<void> {
+  await tx.deleteFrom('users').where('id', '=', id).execute();
+}
+
 export function findByIdentity(db: Db, { kind, address }: Identity): Promise<UserRow | undefined> {
   return db.selectFrom('users').selectAll().where(kind, '=', address).executeTakeFirst();
 }

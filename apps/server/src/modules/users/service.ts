@@ -42,6 +42,9 @@ export class Users {
   updateProfile(id: string, { avatarUrl, acceptTerms, ...changes }: ProfileChanges): Promise<User> {
     return this.db.transact(async (tx) => {
       const user = found(await repository.lockUser(tx, id));
+      // A name and a photo reach other people's chats, so they count as posting.
+      if (user.isProfileComplete && (changes.displayName || avatarUrl))
+        checkAccess('unsuspended', user);
       const row = await repository.updateUser(tx, id, {
         ...changes,
         avatarId: avatarUrl === undefined ? user.avatarId : await this.setAvatar(tx, id, avatarUrl),
@@ -56,6 +59,26 @@ export class Users {
       throw violates(error, 'users_phone_key') ? new Refusal('phone_taken') : error;
     });
     return this.toUser(found(row));
+  }
+
+  /** A null reason lifts the suspension. */
+  async setSuspension(tx: Tx, id: string, suspensionReason: string | null): Promise<User> {
+    return this.toUser(
+      found(
+        await repository.updateUser(tx, id, {
+          status: suspensionReason ? 'suspended' : 'active',
+          suspensionReason,
+        }),
+      ),
+    );
+  }
+
+  async lockForDeletion(tx: Tx, id: string): Promise<User> {
+    return this.toUser(found(await repository.lockUserFully(tx, id)));
+  }
+
+  remove(tx: Tx, id: string): Promise<void> {
+    return repository.deleteUser(tx, id);
   }
 
   private async setAvatar(tx: Tx, id: string, url: string | null): Promise<string | null> {

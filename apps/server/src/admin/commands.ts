@@ -1,0 +1,62 @@
+import { Email, Phone, type Identity, type Platform, type User } from '@qaris/contract';
+import { isVersionAbove, toMoney } from '@qaris/market';
+import type { Database } from '../core/db/database';
+import { migrate } from '../core/db/migrate';
+import { SetupError } from '../core/startup';
+import { findRefundsDue } from '../modules/deals/sessions-repository';
+import { findVersions, saveVersions } from '../modules/site/app-versions';
+import { findByIdentity, updateUser } from '../modules/users/repository';
+
+// Each command returns what it has to say.
+
+export async function applyMigrations(db: Database): Promise<string> {
+  const applied = await migrate(db);
+  return applied.length > 0 ? `Applied ${applied.join(', ')}.` : 'The database is up to date.';
+}
+
+export async function setRole(db: Database, typed: string, role: User['role']): Promise<string> {
+  return `${await changeAccount(db, typed, { role })} is now a ${role}.`;
+}
+
+/** For a suspension that came back with a new account, and so has no case in the console. */
+export async function liftSuspension(db: Database, typed: string): Promise<string> {
+  return `${await changeAccount(db, typed, { status: 'active', suspensionReason: null })} is active.`;
+}
+
+async function changeAccount(
+  db: Database,
+  typed: string,
+  changes: Parameters<typeof updateUser>[2],
+): Promise<string> {
+  const kind: Identity['kind'] = typed.includes('@') ? 'email' : 'phone';
+  const address = (kind === 'email' ? Email : Phone).safeParse(typed).data;
+  const user = address && (await findByIdentity(db, { kind, address }));
+  if (!user)
+    throw new SetupError(`No account signs in with ${typed}. Its owner must sign in once first.`);
+  await db.transact((tx) => updateUser(tx, user.id, changes));
+  return address;
+}
+
+export async function setVersions(
+  db: Database,
+  platform: Platform,
+  changes: { latest?: string; minimum?: string },
+): Promise<string> {
+  const versions = { ...(await findVersions(db, platform)), ...changes };
+  const { latest, minimum } = versions;
+  const malformed = [latest, minimum].find((version) => !/^\d+(\.\d+){0,2}$/.test(version));
+  if (malformed !== undefined)
+    throw new SetupError(`"${malformed}" is not a version such as 1.2.0.`);
+  if (isVersionAbove(minimum, latest))
+    throw new SetupError(`The minimum, ${minimum}, is above the latest, ${latest}.`);
+  await saveVersions(db, versions);
+  return `${platform}: latest ${latest}, minimum ${minimum}.`;
+}
+
+export async function listRefunds(db: Database): Promise<string> {
+  const lines = (await findRefundsDue(db)).map(
+    ({ paymentId, sessionId, minorUnits, currency }) =>
+      `${toMoney(BigInt(minorUnits))} ${currency}  payment ${paymentId}  reference ${sessionId}`,
+  );
+  return lines.join('\n') || 'No refunds are due.';
+}
