@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { nativeDevice } from '@/native/device';
 import { QarisApp } from '@/root/QarisApp';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) throw new Error("Set EXPO_PUBLIC_API_URL to the server's address before building.");
+// app.config.ts refuses to build without it.
+const apiUrl = String(process.env.EXPO_PUBLIC_API_URL);
 
 registerRootComponent(() => <QarisApp apiUrl={apiUrl} device={nativeDevice} />);

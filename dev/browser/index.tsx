@@ -10,6 +10,7 @@ import { DatePicker } from './stand-ins/DatePicker';
 import { draftPhotos, readBlob } from './stand-ins/draft-photos';
 import { localPush } from './stand-ins/local-push';
 import { Pager } from './stand-ins/Pager';
+import { saveFile } from './stand-ins/save-file';
 import { secureStore } from './stand-ins/secure-store';
 import { WebView } from './stand-ins/WebView';
 
@@ -27,6 +28,7 @@ const device: Device = {
   draftPhotos,
   filePart: readBlob,
   share: copyText,
+  saveFile,
   Pager,
   WebView,
   DatePicker,

@@ -1,5 +1,7 @@
 import Constants from 'expo-constants';
+import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import type { Device } from '@/shared/device';
 import { openSocket } from '@/shared/realtime';
@@ -21,6 +23,11 @@ export const nativeDevice: Device = {
   filePart: (uri) => Promise.resolve({ uri, name: 'photo', type: 'image/jpeg' } as unknown as Blob),
   openSocket,
   share: (message) => void Share.share({ message }),
+  saveFile(name, text) {
+    const file = new File(Paths.cache, name);
+    file.write(text);
+    return shareAsync(file.uri);
+  },
   Pager: NativePager,
   WebView: NativeWebView,
   DatePicker: NativeDatePicker,

@@ -1,11 +1,11 @@
 import type { User } from '@qaris/contract';
-import { localMobile, TERMS_OF_USE } from '@qaris/market';
+import { localMobile } from '@qaris/market';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { PersonLine } from '@/entities/person';
 import { useMe, useUserId } from '@/entities/session';
+import { useDownloadData } from '@/features/delete-account';
 import { SignOutButton } from '@/features/sign-in';
-import { useDevice } from '@/shared/device';
 import {
   cityName,
   factLine,
@@ -15,6 +15,7 @@ import {
   setLanguage,
   useT,
 } from '@/shared/i18n';
+import { openSite } from '@/shared/lib/site';
 import {
   Awaiting,
   Body,
@@ -24,21 +25,20 @@ import {
   Headline,
   Menu,
   MenuRow,
-  PolicySheet,
   Screen,
-  Text,
 } from '@/shared/ui';
+import { SuspensionNotice } from '@/widgets/SuspensionNotice';
 
 export function AccountPage(): ReactNode {
   const t = useT();
-  const { version } = useDevice();
   const userId = useUserId();
   const me = useMe();
   const member = me.data?.isProfileComplete ? me.data : undefined;
-  const [isReadingTerms, setIsReadingTerms] = useState(false);
+  const download = useDownloadData();
   return (
     <Screen isTab title={t('tabs.account')}>
       <Body>
+        <SuspensionNotice />
         {member ? (
           <ProfileCard me={member} />
         ) : userId && !me.data ? (
@@ -83,20 +83,36 @@ export function AccountPage(): ReactNode {
             value={LANGUAGE_NAMES[otherLanguage()]}
             onPress={() => setLanguage(otherLanguage())}
           />
+          {userId && (
+            <MenuRow
+              kind="acts"
+              icon="download-outline"
+              label={t('leaving.download')}
+              onPress={download.mutate}
+            />
+          )}
+          {userId && (
+            <MenuRow
+              icon="trash-outline"
+              label={t('leaving.title')}
+              onPress={() => router.push('/delete-account')}
+            />
+          )}
+        </Menu>
+        <Menu title={t('about.help')}>
           <MenuRow
-            icon="document-text-outline"
-            label={t('account.terms')}
-            onPress={() => setIsReadingTerms(true)}
+            icon="help-buoy-outline"
+            label={t('about.support')}
+            onPress={() => openSite('/support')}
+          />
+          <MenuRow
+            icon="information-circle-outline"
+            label={t('about.title')}
+            onPress={() => router.push('/about')}
           />
         </Menu>
         {userId && <SignOutButton />}
-        <Text size="caption" ink="textFaint" isCentered>
-          {t('account.version', { version })}
-        </Text>
       </Body>
-      {isReadingTerms && (
-        <PolicySheet policy={TERMS_OF_USE} onClose={() => setIsReadingTerms(false)} />
-      )}
     </Screen>
   );
 }

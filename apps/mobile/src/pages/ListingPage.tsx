@@ -4,13 +4,15 @@ import { space } from '@qaris/tokens';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ListingFacts, ListingPills, Price, useListing } from '@/entities/listing';
+import { HiddenNotice, ListingFacts, ListingPills, Price, useListing } from '@/entities/listing';
 import { PersonCard } from '@/entities/person';
 import { useUserId } from '@/entities/session';
 import { BlockAction } from '@/features/block';
 import { ChatButton } from '@/features/chat';
 import { FollowButton, SaveButton, useCountView } from '@/features/follow';
 import { OwnerActions } from '@/features/manage-listing';
+import { ReportAction } from '@/features/report';
+import { CopyLinkAction, ShareButton } from '@/features/share-listing';
 import { cityName, factLine, nameOf, timeAgo, useT } from '@/shared/i18n';
 import { goHome } from '@/shared/lib/navigation';
 import {
@@ -44,11 +46,14 @@ function ListingScreen({ listing }: { listing: Listing }): ReactNode {
   const t = useT();
   const isOwn = useUserId() === listing.ownerId;
   useCountView(isOwn ? null : listing.categoryId);
-  const tools = !isOwn && (
+  const tools = (
     <>
-      <SaveButton listingId={listing.id} />
+      <ShareButton listing={listing} />
+      {!isOwn && <SaveButton listingId={listing.id} />}
       <MoreMenu>
-        <BlockAction person={listing.seller} onDone={goHome} />
+        <CopyLinkAction listingId={listing.id} />
+        {!isOwn && <ReportAction targetType="listing" targetId={listing.id} />}
+        {!isOwn && <BlockAction person={listing.seller} onDone={goHome} />}
       </MoreMenu>
     </>
   );
@@ -62,6 +67,7 @@ function ListingScreen({ listing }: { listing: Listing }): ReactNode {
             coverPlaceholder={listing.thumbnailUrl}
           />
         </View>
+        {listing.status === 'hidden' && <HiddenNotice listing={listing} />}
         <Column gap="xs">
           <ListingPills listing={listing} />
           <Text role="heading" size="title" isQuoted selectable>

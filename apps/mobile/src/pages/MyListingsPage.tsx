@@ -1,13 +1,14 @@
 import { OWN_LISTING_STATUSES } from '@qaris/contract';
+import { space } from '@qaris/tokens';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCommissions } from '@/entities/commission';
-import { ListingLink, useOwnListings } from '@/entities/listing';
+import { HiddenNotice, ListingLink, useOwnListings } from '@/entities/listing';
 import { DealCard } from '@/features/manage-listing';
 import { PostButton } from '@/features/post-listing';
 import { useRefetchOnReturn } from '@/shared/api';
 import { useT } from '@/shared/i18n';
-import { Choices, PagedList, Screen } from '@/shared/ui';
+import { Choices, Column, PagedList, Screen } from '@/shared/ui';
 
 export function MyListingsPage(): ReactNode {
   const t = useT();
@@ -35,7 +36,15 @@ function OwnListings({ status }: { status: 'active' | 'hidden' }): ReactNode {
   return (
     <PagedList
       query={useOwnListings(status)}
-      renderItem={(listing) => <ListingLink listing={listing} />}
+      renderItem={(listing) => (
+        <ListingLink listing={listing}>
+          {status === 'hidden' && (
+            <Column style={{ padding: space.sm, paddingTop: 0 }}>
+              <HiddenNotice listing={listing} />
+            </Column>
+          )}
+        </ListingLink>
+      )}
       empty={{
         icon: status === 'active' ? 'pricetags-outline' : 'eye-off-outline',
         title: t(`myListings.${status}Empty`),

@@ -15,6 +15,7 @@ import { useMember } from '@/entities/session';
 import { BlockAction } from '@/features/block';
 import { OwnOffer, ProviderActions } from '@/features/make-offer';
 import { LatePhoto, OfferList, OwnerStatus, RequestActions } from '@/features/manage-request';
+import { ReportAction } from '@/features/report';
 import { useDevice } from '@/shared/device';
 import { factLine, timeAgo, useT } from '@/shared/i18n';
 import { goBack } from '@/shared/lib/navigation';
@@ -71,6 +72,7 @@ function ProviderView({ request }: { request: QuickRequest }): ReactNode {
   const offer = useOffers(request.id).result.data?.[0];
   const tools = (
     <MoreMenu>
+      <ReportAction targetType="request" targetId={request.id} />
       <BlockAction person={request.owner} onDone={goBack} />
     </MoreMenu>
   );

@@ -4,6 +4,7 @@ import { PersonLine, usePerson } from '@/entities/person';
 import { useUserId } from '@/entities/session';
 import { BlockAction } from '@/features/block';
 import { FollowButton } from '@/features/follow';
+import { ReportAction } from '@/features/report';
 import { useT } from '@/shared/i18n';
 import { goHome } from '@/shared/lib/navigation';
 import { Awaiting, Card, Column, MoreMenu, Screen, Text } from '@/shared/ui';
@@ -36,6 +37,7 @@ export function SellerPage(): ReactNode {
   );
   const tools = !isMe && (
     <MoreMenu>
+      <ReportAction targetType="user" targetId={id} />
       <BlockAction person={seller} onDone={goHome} />
     </MoreMenu>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useConversation } from '@/entities/conversation';
 import { BlockAction } from '@/features/block';
 import { Thread } from '@/features/chat';
+import { ReportAction } from '@/features/report';
 import { useT } from '@/shared/i18n';
 import { Avatar, Awaiting, Column, MenuAction, MoreMenu, Row, Screen, Text } from '@/shared/ui';
 import { ChatSubject } from '@/widgets/ChatSubject';
@@ -38,12 +39,16 @@ export function ThreadPage(): ReactNode {
           onPress={() => router.push(`/seller/${other.id}`)}
         />
       )}
+      <ReportAction targetType="user" targetId={other.id} />
       <BlockAction person={other} isBlocked={isBlockedByMe} />
     </MoreMenu>
   );
   return (
     <Screen title={title} tools={tools} pinned={<ChatSubject conversation={conversation} />}>
-      <Thread conversation={conversation} />
+      <Thread
+        conversation={conversation}
+        actionOnTheirs={(messageId) => <ReportAction targetType="message" targetId={messageId} />}
+      />
     </Screen>
   );
 }

@@ -8,7 +8,10 @@ import { useDevice } from '@/shared/device';
 import { goLive, useLiveEvent } from '@/shared/realtime';
 
 /** The queries that a notification says are out of date. */
-const CHANGED_BY: Partial<Record<NotificationType, string[]>> = { new_request: ['requests'] };
+const CHANGED_BY: Partial<Record<NotificationType, string[]>> = {
+  new_request: ['requests'],
+  moderation: ['me', 'listings', 'listing'],
+};
 
 /** Holds the account's socket, and applies what it brings. */
 export function LiveUpdates({ token, userId }: SavedSession): ReactNode {
@@ -17,7 +20,7 @@ export function LiveUpdates({ token, userId }: SavedSession): ReactNode {
   useEffect(() => goLive(openSocket(apiUrl(), token), () => refresh('me')), [openSocket, token]);
 
   useLiveChat(userId);
-  useLiveEvent('connect', () => refresh('badges', 'notifications', 'requests'));
+  useLiveEvent('connect', () => refresh('me', 'badges', 'notifications', 'requests'));
   useLiveEvent('request:changed', () => refresh('requests', 'conversations'));
   useLiveEvent('notification:new', ({ type }) => refresh(...(CHANGED_BY[type] ?? [])));
   useLiveEvent('block:changed', () => void queryClient.invalidateQueries());

@@ -11,7 +11,9 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useSession } from '@/entities/session';
 import { useLanguageSync } from '@/features/edit-profile';
+import { ReportHost } from '@/features/report';
 import { MembersOnly } from '@/features/sign-in';
+import { UpdatePrompt } from '@/features/update-prompt';
 import { useDirection, useT } from '@/shared/i18n';
 import { useColors, useScheme } from '@/shared/theme';
 import { ConfirmHost, Directed, EmptyState, Screen, ToastHost } from '@/shared/ui';
@@ -33,7 +35,9 @@ export function RootLayout(): ReactNode {
           <StatusBar style="auto" />
           <Stack screenOptions={NO_HEADER} />
           {session && <LiveUpdates key={session.token} {...session} />}
+          <ReportHost />
           <ConfirmHost />
+          <UpdatePrompt />
           <ToastHost />
         </Directed>
       </ThemeProvider>

@@ -6,6 +6,7 @@ import { useInterest } from '@/features/follow';
 import { QuickRequestButtons } from '@/features/post-request';
 import { nameOf, useT } from '@/shared/i18n';
 import { ChipRow, Column, Icon, Text, Touchable, useFieldBox } from '@/shared/ui';
+import { SuspensionNotice } from './SuspensionNotice';
 
 /** What stands above the home feed. */
 export function Shortcuts(): ReactNode {
@@ -13,6 +14,7 @@ export function Shortcuts(): ReactNode {
   const interest = useInterest();
   return (
     <Column gap="md">
+      <SuspensionNotice />
       <Touchable
         aria-label={t('search.label')}
         onPress={() => router.push('/search?start=words')}

@@ -4,6 +4,7 @@ export * from './ui/BrandField';
 export * from './ui/category-choices';
 export * from './ui/CategoryCircle';
 export * from './ui/CategoryLine';
+export * from './ui/HiddenNotice';
 export * from './ui/ListingFacts';
 export * from './ui/ListingLink';
 export * from './ui/ListingPills';

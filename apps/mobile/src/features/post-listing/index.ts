@@ -1,2 +1,3 @@
+export { discardDraftsOf } from './model/drafts';
 export * from './ui/ListingEditor';
 export * from './ui/PostButton';

@@ -15,7 +15,7 @@ const http = axios.create({ timeout: CALL_TIMEOUT, transitional: { clarifyTimeou
 let credentials: Credentials | null = null;
 
 export function setApiUrl(url: string): void {
-  http.defaults.baseURL = url;
+  http.defaults.baseURL = url.replace(/\/+$/, '');
 }
 
 export function apiUrl(): string {

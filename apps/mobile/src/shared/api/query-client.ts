@@ -30,5 +30,12 @@ export const KEPT_OFFLINE = { meta: { isKeptOffline: true }, gcTime: OFFLINE_COP
 
 /** Marks these families of queries as out of date, which reloads those on screen. */
 export function refresh(...families: string[]): void {
-  for (const family of families) void queryClient.invalidateQueries({ queryKey: [family] });
+  for (const family of families) {
+    const filters = { queryKey: [family] };
+    const reload = (): Promise<void> =>
+      queryClient.invalidateQueries(filters, { cancelRefetch: false });
+    // A load under way may predate the change. It finishes, as on a slow link it must, and one more follows.
+    const isLoading = queryClient.isFetching(filters) > 0;
+    void reload().then(() => (isLoading ? reload() : undefined));
+  }
 }

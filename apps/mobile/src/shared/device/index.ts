@@ -63,6 +63,8 @@ export interface Device {
   openSocket: (url: string, token: string) => LiveSocket;
   /** Offers the text to the system's share sheet. */
   share: (text: string) => void;
+  /** Lets the user keep a file where they choose. */
+  saveFile: (name: string, text: string) => Promise<void>;
   push?: PushChannel;
   Pager: ComponentType<PagerProps>;
   WebView: ComponentType<WebViewProps>;

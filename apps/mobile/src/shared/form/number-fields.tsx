@@ -4,10 +4,11 @@ import {
   HIGHEST_AMOUNT_HALALAS,
   shortAmount,
   toMoney,
+  UNIT_NAMES,
   type NumberField,
 } from '@qaris/market';
 import { useMemo, type ReactNode } from 'react';
-import { measure, sar, useT } from '../i18n';
+import { currentLanguage, measure, sar, useT } from '../i18n';
 import { Chip } from '../ui';
 import { FormText, type FormTextProps } from './fields';
 import { useField } from './use-field';
@@ -17,13 +18,12 @@ import { useField } from './use-field';
 const AMOUNT_BOUNDS = { min: '0.01', max: shortAmount(toMoney(HIGHEST_AMOUNT_HALALAS)) };
 
 export function FormAmount({ hint, ...props }: FormTextProps): ReactNode {
-  const t = useT();
   const amount = AmountFromZero.safeParse(useField(props.name).value).data;
   return (
     <FormText
       inputMode="decimal"
       bounds={AMOUNT_BOUNDS}
-      after={t('unit.sar', { value: '' })}
+      after={UNIT_NAMES.sar[currentLanguage()]}
       hint={amount ? `= ${sar(amount)}` : hint}
       {...props}
     />
@@ -59,7 +59,7 @@ export function FormNumber({ field, ...props }: FormTextProps & { field: NumberF
             }
           />
         ) : (
-          t(`unit.${unit}`, { value: '' })
+          UNIT_NAMES[unit][currentLanguage()]
         )
       }
       {...props}

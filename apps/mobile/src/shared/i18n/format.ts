@@ -1,12 +1,12 @@
 import {
   cityById,
   DAY,
-  groupThousands,
   HOUR,
+  measureIn,
   MINUTE,
   riyadhDay,
   riyadhWallClock,
-  shortAmount,
+  typedAmount,
   type Instant,
   type Money,
   type Unit,
@@ -19,34 +19,23 @@ import { currentLanguage, nameOf } from './language';
 
 const DATE_LOCALES = { ar, en: enGB };
 
-/** Keeps "-18 °C" or a phone number in order inside Arabic text. */
-export function leftToRight(text: string): string {
-  return `\u202A${text}\u202C`;
-}
-
-/** Does the same for each temperature below zero in what a user wrote. */
-export function keepSignsInOrder(text: string): string {
-  return text.replace(
-    /(^|[\s(])([-−][\d٠-٩]{1,2}(?![\d٠-٩])(?: ?°C?)?)/g,
-    `$1${leftToRight('$2')}`,
-  );
-}
+export { leftToRight } from '@qaris/market';
 
 export function cityName(id: string): string {
   return nameOf(cityById(id));
 }
 
 export function sar(money: Money): string {
-  return t('unit.sar', { value: shortAmount(money) });
+  return measure(typedAmount(money), 'sar');
 }
 
 /** An amount that is owed or paid, which always shows its halalas. */
 export function exactSar(money: Money): string {
-  return t('unit.sar', { value: groupThousands(money) });
+  return measure(money, 'sar');
 }
 
-export function measure(value: number, unit: Unit): string {
-  return t(`unit.${unit}`, { value: unit === 'year' ? value : groupThousands(value) });
+export function measure(value: number | string, unit: Unit): string {
+  return measureIn(currentLanguage(), value, unit);
 }
 
 /** Gregorian, by Riyadh's clock, with a date-fns pattern. */

@@ -1,7 +1,8 @@
+import { keepSignsInOrder } from '@qaris/market';
 import { typeScale, type FontWeight, type TypeStep } from '@qaris/tokens';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { keepSignsInOrder, useDirection } from '../i18n';
+import { useDirection } from '../i18n';
 import { FONT_FAMILIES, useInk, type Ink } from '../theme';
 
 interface Props extends TextProps {

@@ -25,7 +25,7 @@ export * from './PhotoSourceSheet';
 export * from './PhotoViewer';
 export * from './Pill';
 export * from './PinchablePhoto';
-export * from './PolicySheet';
+export * from './PolicyClauses';
 export * from './RouteLine';
 export * from './Screen';
 export * from './Sheet';

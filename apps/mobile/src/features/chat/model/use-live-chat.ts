@@ -17,6 +17,10 @@ export function useLiveChat(myId: string): void {
     outbox.settle(message);
     refresh('conversations');
   });
+  useLiveEvent('conversation:changed', ({ conversationId }) => {
+    useLiveMessages.setState({ [conversationId]: undefined });
+    refresh('conversations', 'conversation', 'messages', 'badges');
+  });
   useLiveEvent('conversation:read', ({ conversationId, userId, seq }) => {
     if (userId === myId) return refresh('conversations', 'badges', 'notifications');
     queryClient.setQueryData<Conversation>(

@@ -13,7 +13,13 @@ import { useThread, type Line } from '../model/use-thread';
 import { Bubble } from './Bubble';
 import { Composer, type Content } from './Composer';
 
-export function Thread({ conversation }: { conversation: Conversation }): ReactNode {
+interface Props {
+  conversation: Conversation;
+  /** What else the menu of one of the other person's messages offers. */
+  actionOnTheirs: (messageId: string) => ReactNode;
+}
+
+export function Thread({ conversation, actionOnTheirs }: Props): ReactNode {
   const t = useT();
   const me = useMember();
   const outbox = useOutbox();
@@ -52,6 +58,10 @@ export function Thread({ conversation }: { conversation: Conversation }): ReactN
     );
   }
 
+  const theirId =
+    chosen && 'id' in chosen && chosen.senderId !== me.id && !chosen.isHidden ? chosen.id : null;
+  const text = chosen?.text;
+
   if (!history.result.data) return <Awaiting query={history.result} />;
   return (
     <>
@@ -79,13 +89,12 @@ export function Thread({ conversation }: { conversation: Conversation }): ReactN
         contentContainerStyle={styles.lines}
       />
       <Composer conversation={conversation} isNew={lines.length === 0} onSend={send} />
-      {chosen?.text && (
+      {(text ?? theirId) && (
         <ActionSheet title={t('chat.message')} onClose={() => setChosen(null)}>
-          <MenuAction
-            icon="copy-outline"
-            label={t('chat.copy')}
-            onPress={() => copyText(chosen.text!)}
-          />
+          {text && (
+            <MenuAction icon="copy-outline" label={t('chat.copy')} onPress={() => copyText(text)} />
+          )}
+          {theirId && actionOnTheirs(theirId)}
         </ActionSheet>
       )}
     </>

@@ -1,4 +1,5 @@
-import type { Notification } from '@qaris/contract';
+import type { ModerationOutcome, Notification } from '@qaris/contract';
+import type { ReportTarget } from '@qaris/market';
 import type { ToneName } from '@qaris/tokens';
 import { t } from 'i18next';
 import { REQUEST_LOOKS, requestLine } from '@/entities/request';
@@ -12,6 +13,17 @@ export interface WordedNotice {
   /** The screen that it opens. After `qaris://`, the same path works as a link from outside. */
   path: string;
 }
+
+const TARGET_SCREENS: Record<ReportTarget, string> = {
+  listing: 'listing',
+  user: 'seller',
+  message: 'chat',
+  request: 'request',
+};
+const OUTCOME_PATHS: Partial<Record<ModerationOutcome, string>> = {
+  suspended: '/account',
+  unsuspended: '/account',
+};
 
 export function wordNotice(notice: Notification): WordedNotice {
   const { refId, listingTitle, request } = notice;
@@ -35,6 +47,16 @@ export function wordNotice(notice: Notification): WordedNotice {
         detail: request ? requestLine(request) : t('request.gone'),
         path: `/request/${refId}`,
       };
+    case 'moderation': {
+      const { outcome, targetType, reason } = notice.moderation!;
+      return {
+        icon: 'shield-checkmark',
+        tone: 'neutral',
+        title: t(`moderationOutcome.${outcome}`, { target: t(`ownTarget.${targetType}`) }),
+        detail: reason ? t('common.reason', { reason }) : listingTitle,
+        path: OUTCOME_PATHS[outcome] ?? `/${TARGET_SCREENS[targetType]}/${refId}`,
+      };
+    }
     case 'commission_due':
       return {
         icon: 'card',

@@ -110,6 +110,12 @@ export function openDraft(device: Device, me: User, listing?: Listing): DraftHan
   return new DraftHandle(key, listing ? draftOf(listing) : blankDraft(me.city), device);
 }
 
+export function discardDraftsOf(device: Device, userId: string): void {
+  for (const [key, draft] of Object.entries(useDrafts.getState())) {
+    if (draft && key.startsWith(userId)) new DraftHandle(key, draft, device).discard();
+  }
+}
+
 export function useDraft(handle: DraftHandle): Draft {
   return useDrafts(() => handle.read());
 }

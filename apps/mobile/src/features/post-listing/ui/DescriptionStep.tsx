@@ -57,7 +57,16 @@ function Preview({
   const [createdAt] = useState(() => new Date().toISOString());
   return (
     <Card style={{ padding: 0 }}>
-      <ListingRow listing={{ ...details, thumbnailUrl, photoCount, createdAt, status: 'active' }} />
+      <ListingRow
+        listing={{
+          ...details,
+          thumbnailUrl,
+          photoCount,
+          createdAt,
+          status: 'active',
+          hiddenReason: null,
+        }}
+      />
     </Card>
   );
 }

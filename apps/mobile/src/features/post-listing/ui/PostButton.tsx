@@ -1,30 +1,27 @@
 import { radius, shadow, space } from '@qaris/tokens';
-import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { suspensionText, useMe } from '@/entities/session';
 import { useIsOnline } from '@/shared/api';
 import { useT } from '@/shared/i18n';
 import { styleHook } from '@/shared/theme';
 import { Icon, showToast, Touchable } from '@/shared/ui';
 
-export function startPosting(): void {
-  if (onlineManager.isOnline()) router.push('/post');
-  else showToast(t('post.offline'), 'danger');
-}
-
 export function PostButton({ clearsHomeBar }: { clearsHomeBar?: boolean }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const styles = useStyles();
+  const t = useT();
+  const me = useMe().data;
   const isOnline = useIsOnline();
+  const obstacle = me?.status === 'suspended' ? suspensionText(me) : !isOnline && t('post.offline');
   return (
     <Touchable
-      aria-label={useT()('post.title')}
-      onPress={startPosting}
+      aria-label={t('post.title')}
+      onPress={() => (obstacle ? showToast(obstacle, 'danger') : router.push('/post'))}
       style={[
         styles.button,
-        !isOnline && styles.offline,
+        Boolean(obstacle) && styles.barred,
         clearsHomeBar && { marginBottom: bottom },
       ]}
     >
@@ -46,5 +43,5 @@ const useStyles = styleHook((colors) => ({
     backgroundColor: colors.action,
     boxShadow: shadow.floating,
   },
-  offline: { backgroundColor: colors.textFaint },
+  barred: { backgroundColor: colors.textFaint },
 }));

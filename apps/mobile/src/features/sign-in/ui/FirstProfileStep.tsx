@@ -5,7 +5,7 @@ import { FormProvider } from 'react-hook-form';
 import { ProfileFields, useUpdateMe } from '@/entities/session';
 import { FormToggle, useSchemaForm } from '@/shared/form';
 import { useT } from '@/shared/i18n';
-import { ActionBar, Body, Button, Headline, PolicySheet } from '@/shared/ui';
+import { ActionBar, Body, Button, Headline, PolicyClauses, Sheet } from '@/shared/ui';
 
 export function FirstProfileStep(): ReactNode {
   const t = useT();
@@ -39,7 +39,9 @@ export function FirstProfileStep(): ReactNode {
         />
       </ActionBar>
       {isReadingTerms && (
-        <PolicySheet policy={TERMS_OF_USE} onClose={() => setIsReadingTerms(false)} />
+        <Sheet title={t('account.terms')} onClose={() => setIsReadingTerms(false)}>
+          <PolicyClauses policy={TERMS_OF_USE} />
+        </Sheet>
       )}
     </FormProvider>
   );

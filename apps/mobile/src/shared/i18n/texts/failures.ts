@@ -125,6 +125,10 @@ export const failure = {
     ar: 'تأخرت كتابة الوصف. حاول مرة أخرى أو اكتبه بنفسك.',
     en: 'Writing the description took too long. Try again, or write your own.',
   },
+  already_reviewed: {
+    ar: 'راجعنا بلاغك السابق، ولم يتغيّر الإعلان بعده.',
+    en: 'Your report on this was reviewed, and it has not changed since.',
+  },
 } as const satisfies Section<FailureCode>;
 
 export const fieldError = {

@@ -1,3 +1,4 @@
+export * from './about';
 export * from './account';
 export * from './chat';
 export * from './common';
@@ -10,3 +11,4 @@ export * from './offers';
 export * from './people';
 export * from './posting';
 export * from './requests';
+export * from './safety';

@@ -1,22 +1,26 @@
-import type { CategoryId, DealKind, RatePeriod } from '@qaris/market';
+import { LISTING_WORDS, type CategoryId, type DealKind, type RatePeriod } from '@qaris/market';
 import type { Section } from './section';
 
+export { CLOSED_AS as closedAs, PER_PERIOD as perPeriod } from '@qaris/market';
+
 export const listing = {
+  ...LISTING_WORDS,
+  share: { ar: 'مشاركة', en: 'Share' },
+  copyLink: { ar: 'نسخ الرابط', en: 'Copy link' },
+  awaitingReview: {
+    ar: 'أُخفي بعد عدة بلاغات حتى يراجعه المشرف.',
+    en: 'Hidden after several reports, until a moderator reviews it.',
+  },
+  hiddenBecause: {
+    ar: 'أخفاه المشرف. السبب: {{reason}}',
+    en: 'Hidden by a moderator. Reason: {{reason}}',
+  },
   title: { ar: 'الإعلان', en: 'Listing' },
-  openToOffers: { ar: 'على السوم', en: 'Open to offers' },
   dailyRate: { ar: 'نحو {{price}} لليوم', en: 'About {{price}} a day' },
   specs: { ar: 'المواصفات', en: 'Specifications' },
   description: { ar: 'الوصف', en: 'Description' },
-  type: { ar: 'النوع', en: 'Type' },
-  cargoType: { ar: 'نوع الحمولة', en: 'Cargo type' },
-  route: { ar: 'خط السير', en: 'Route' },
-  yes: { ar: 'نعم', en: 'Yes' },
   seller: { ar: 'المعلن', en: 'Seller' },
   memberSince: { ar: 'عضو منذ {{date}}', en: 'Joined {{date}}' },
-  directDeal: {
-    ar: 'الاتفاق والدفع يتمّان مباشرة بين الطرفين خارج قارس. عاين قبل أن تدفع.',
-    en: 'The deal and the payment are arranged directly between you two, outside Qaris. Inspect before you pay.',
-  },
   deleteQuestion: { ar: 'حذف الإعلان؟', en: 'Delete this listing?' },
   deleteHint: { ar: 'يُحذف مع صوره ولا يمكن استرجاعه.', en: 'It goes for good, with its photos.' },
   gone: { ar: 'هذا الإعلان لم يعد متاحًا', en: 'This listing is no longer available' },
@@ -30,22 +34,10 @@ export const dealKind = {
   service: { ar: 'خدمة', en: 'Service' },
 } as const satisfies Section<DealKind>;
 
-export const closedAs = {
-  sale: { ar: 'تم البيع', en: 'Sold' },
-  rent: { ar: 'تم التأجير', en: 'Rented' },
-  service: { ar: 'تم الاتفاق', en: 'Deal done' },
-} as const satisfies Section<DealKind>;
-
 export const period = {
   day: { ar: 'يومي', en: 'Daily' },
   month: { ar: 'شهري', en: 'Monthly' },
   trip: { ar: 'بالمشوار', en: 'Per trip' },
-} as const satisfies Section<RatePeriod>;
-
-export const perPeriod = {
-  day: { ar: 'لليوم', en: 'a day' },
-  month: { ar: 'للشهر', en: 'a month' },
-  trip: { ar: 'للمشوار', en: 'a trip' },
 } as const satisfies Section<RatePeriod>;
 
 export const categoryShort = {

@@ -1,15 +1,4 @@
-import type { Unit } from '@qaris/market';
 import type { Section } from './section';
-
-export const unit = {
-  sar: { ar: '{{value}} ر.س', en: '{{value}} SAR' },
-  tons: { ar: '{{value}} طن', en: '{{value}} t' },
-  km: { ar: '{{value}} كم', en: '{{value}} km' },
-  hours: { ar: '{{value}} ساعة', en: '{{value}} h' },
-  celsius: { ar: '\u202A{{value}} °C\u202C', en: '{{value}} °C' },
-  year: { ar: '{{value}}', en: '{{value}}' },
-  none: { ar: '{{value}}', en: '{{value}}' },
-} as const satisfies Section<Unit>;
 
 export const time = {
   justNow: { ar: 'الآن', en: 'Just now' },

@@ -1,0 +1,2 @@
+export * from './api/use-download-data';
+export * from './ui/DeleteAccount';
