@@ -1,0 +1,3 @@
+export * from './failure-text';
+export * from './format';
+export * from './language';
