@@ -1,0 +1,2 @@
+export { preloadCaseFile } from './api/queries';
+export { CasePane, CasePaneSkeleton } from './ui/CasePane';
