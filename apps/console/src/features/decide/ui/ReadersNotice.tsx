@@ -1,0 +1,29 @@
+import { Lock, Send, UserRoundX } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useT } from '@/shared/i18n';
+import { Notice } from '@/shared/ui';
+import type { Proposal } from '../model/proposal';
+
+/** Says who will read the reason. */
+export function ReadersNotice({ file, action }: Proposal): ReactNode {
+  const t = useT();
+  if (!file.owner) {
+    return (
+      <Notice tone="neutral" icon={UserRoundX}>
+        {t('decision.keptNowhere')}
+      </Notice>
+    );
+  }
+  if (action === 'hide' || action === 'suspend') {
+    return (
+      <Notice tone="warning" icon={Send}>
+        {t('decision.readByOwner')}
+      </Notice>
+    );
+  }
+  return (
+    <Notice tone="neutral" icon={Lock}>
+      {t('decision.keptInLog')}
+    </Notice>
+  );
+}
