@@ -1,36 +1,17 @@
 import { smtpMail } from '@qaris/server/outside/mail/smtp';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
+import { startSmtp } from '../support/local-smtp';
 
 const MESSAGE = { to: 'fahad@example.com', subject: 'رمز التحقق', text: 'رمزك: <b>123456</b>' };
 
-async function localSmtp(options = {}) {
-  const received = [];
-  const server = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    closeTimeout: 50,
-    onAuth: ({ username, password }, _, done) =>
-      password === 'p@ss' ? done(null, { user: username }) : done(new Error('No')),
-    async onData(stream, _, done) {
-      received.push(await simpleParser(stream));
-      done();
-    },
-    ...options,
-  });
-  await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
-  onTestFinished(() => new Promise((resolve) => server.close(resolve)));
-  const mailAs = (password) =>
-    smtpMail(
-      {
-        SMTP_URL: `smtp://qaris:${encodeURIComponent(password)}@127.0.0.1:${server.server.address().port}`,
-        MAIL_FROM: 'codes@example.com',
-      },
-      1500,
-    );
-  return { received, mailAs };
+async function localSmtp(options?) {
+  const { received, urlWith, stop } = await startSmtp(options);
+  onTestFinished(stop);
+  return {
+    received,
+    mailAs: (password) =>
+      smtpMail({ SMTP_URL: urlWith(password), MAIL_FROM: 'codes@example.com' }, 1500),
+  };
 }
 
 test('delivers Arabic mail as plain text', async () => {

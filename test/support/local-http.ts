@@ -3,8 +3,8 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 
-/** A server for one test. `answer` returns [status, body], or nothing to leave the caller hanging. */
-export async function localHttp(answer) {
+/** `answer` returns [status, body], or nothing to leave the caller hanging. */
+export async function startHttp(answer) {
   const requests = [];
   const server = createServer(async (incoming, response) => {
     const { pathname, searchParams } = new URL(incoming.url, 'http://local');
@@ -21,11 +21,15 @@ export async function localHttp(answer) {
       response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => {
-    server.closeAllConnections();
-    server.close();
-  });
-  return { url: `http://127.0.0.1:${server.address().port}`, requests };
+  const stop = () => server.close().closeAllConnections();
+  return { url: `http://127.0.0.1:${server.address().port}`, requests, stop };
+}
+
+/** The same, for the length of one test. */
+export async function localHttp(answer) {
+  const server = await startHttp(answer);
+  onTestFinished(server.stop);
+  return server;
 }
 
 /** The ways in which any JSON service lets its caller down. */

@@ -96,7 +96,7 @@ export class Market {
 
   async signIn(identity = { phone: this.newPhone() }) {
     await this.guest.requestCode({ body: identity });
-    const code = this.codeSentTo(identity.phone ?? identity.email);
+    const code = await this.codeSentTo(identity.phone ?? identity.email);
     const { accessToken, user } = await this.guest.verifyCode({ body: { ...identity, code } });
     const api = apiClient(this.url, accessToken);
     const upload = async (bytes?) =>
@@ -161,8 +161,7 @@ export class Market {
   }
 
   cutSockets() {
-    for (const socket of this.app.services.realtime.io.sockets.sockets.values())
-      socket.conn.close();
+    this.app.services.realtime.reconnectEveryone();
   }
 
   /** A buyer and a seller, both connected, with an empty conversation about a listing. */

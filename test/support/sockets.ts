@@ -2,7 +2,12 @@ import { io } from 'socket.io-client';
 
 /** A person's open socket, with everything that it has heard, by event. */
 export async function connect(url, { token }) {
-  const socket = io(url, { auth: { token }, forceNew: true, reconnection: false });
+  const socket = io(url, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false,
+  });
   const events = [];
   socket.onAny((event, payload) => events.push({ event, payload }));
   await new Promise((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));

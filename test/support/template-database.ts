@@ -1,4 +1,3 @@
-import { connectDatabase } from '@qaris/server/core/db/database';
 import { migrate } from '@qaris/server/core/db/migrate';
 import { dropDatabase, ensureDatabase } from '../../dev/server/local-database';
 
@@ -6,9 +5,7 @@ import { dropDatabase, ensureDatabase } from '../../dev/server/local-database';
 export default async function setUp(project) {
   const name = `qaris_test_${process.pid}`;
   await dropDatabase(name);
-  const db = await connectDatabase(await ensureDatabase(name));
-  await migrate(db);
-  await db.pool.end();
+  await migrate(await ensureDatabase(name));
   project.provide('templateDatabase', name);
   return () => dropDatabase(name);
 }

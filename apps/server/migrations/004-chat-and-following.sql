@@ -53,6 +53,7 @@ create table notifications (
 );
 create index on notifications (user_id) where not read;
 create index on notifications (actor_id, ref_id);
+create index on notifications using brin (created_at);
 create unique index on notifications (user_id, ref_id) where type = 'message' and not read;
 
 create table favorites (

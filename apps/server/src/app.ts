@@ -6,7 +6,7 @@ import { openApiDocument } from './core/http/openapi';
 import { serveRoutes } from './core/http/serve-routes';
 import { createHttpServer } from './core/http/server';
 import { serveFolder } from './core/http/static-files';
-import { runJobs } from './core/jobs';
+import { runJobs } from './core/job-runner';
 import { createLog } from './core/log';
 import { Realtime } from './core/realtime/realtime';
 import { serveEvents } from './core/realtime/serve-events';
@@ -20,6 +20,9 @@ import { CONSOLE_FOLDER } from './paths';
 import { routeHandlers } from './route-handlers';
 import { createServices, type Outside, type Services } from './services';
 
+/** Inside the app's 15 seconds, so that it hears of a failure in time. */
+const STATEMENT_TIMEOUT_MS = 10_000;
+
 export interface App {
   http: FastifyInstance;
   services: Services;
@@ -30,8 +33,11 @@ export interface App {
 
 export async function assembleApp(settings: Settings, outside: Outside): Promise<App> {
   const log = createLog(settings);
-  const db = await connectDatabase(settings.DATABASE_URL, log);
-  await migrate(db);
+  await migrate(settings.DATABASE_URL);
+  const db = await connectDatabase(settings.DATABASE_URL, {
+    log,
+    statementTimeoutMs: STATEMENT_TIMEOUT_MS,
+  });
 
   const http = await createHttpServer(settings, log);
   const realtime = new Realtime(http.server, db, log);
@@ -45,7 +51,7 @@ export async function assembleApp(settings: Settings, outside: Outside): Promise
   serveFolder(http, '/console', CONSOLE_FOLDER);
   servePhotos(http, services.media);
   http.get('/openapi.json', (_, reply) => reply.type('application/json').send(openApi));
-  const jobs = await runJobs(db, jobHandlers(services), log);
+  const stopJobs = await runJobs(db, jobHandlers(services), log);
 
   return {
     http,
@@ -57,7 +63,7 @@ export async function assembleApp(settings: Settings, outside: Outside): Promise
     },
     async close() {
       await Promise.all([http.close(), realtime.io.close()]);
-      await jobs.stop();
+      await stopJobs();
       await db.pool.end();
     },
   };

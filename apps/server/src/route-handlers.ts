@@ -1,6 +1,5 @@
 import type { Routes } from '@qaris/contract';
 import type { Handlers } from './core/http/handlers';
-import { Refusal } from './core/refusal';
 import type { Settings } from './core/settings';
 import { flowHandlers } from './flows/routes';
 import { chatHandlers } from './modules/chat/routes';
@@ -19,9 +18,7 @@ import type { Services } from './services';
 export function routeHandlers(services: Services, settings: Settings): Handlers<Routes> {
   return {
     async checkHealth() {
-      await services.db.pool.query('select 1').catch((error: unknown) => {
-        throw new Refusal('unavailable', {}, error);
-      });
+      await services.db.pool.query('select 1');
       return { status: 'ok' };
     },
     ...mediaHandlers(services.media),

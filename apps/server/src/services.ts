@@ -62,7 +62,7 @@ export function createServices(
   const keyring = new Keyring(settings.SECRET);
   const quotas = new DailyQuotas(clock, keyring);
   const links = new MediaLinks(settings.PUBLIC_URL, keyring, clock);
-  const media = new Media(db, files, clock, links);
+  const media = new Media(db, files, clock, quotas, links);
   const users = new Users(db, clock, media);
   const blocks = new Blocks(db, clock, links, realtime);
   const notifications = new Notifications(db, clock, realtime);
@@ -74,15 +74,25 @@ export function createServices(
   );
   const sessions = new Sessions(db, clock, realtime);
   const catalogue = new Catalogue(db, links);
-  const listings = new Listings(db, clock, media, users);
+  const listings = new Listings(db, clock, quotas, media, users);
   const inbox = new Inbox(db, clock, links, catalogue);
-  const chat = new Chat(db, clock, realtime, media, notifications);
+  const chat = new Chat(db, clock, realtime, quotas, media, notifications);
   const favorites = new Favorites(db, clock, catalogue);
   const follows = new Follows(db, clock, links, users, notifications);
   const providers = new Providers(db, settings.SMS_DAILY_REQUEST_ALERTS > 0);
   const board = new Board(db, clock, links, providers);
   const requests = new Requests(db, clock, realtime, quotas, media, users);
-  const offers = new Offers(db, clock, realtime, links, notifications, inbox, providers, requests);
+  const offers = new Offers(
+    db,
+    clock,
+    realtime,
+    quotas,
+    links,
+    notifications,
+    inbox,
+    providers,
+    requests,
+  );
   const requestTexts = new RequestTexts(db, clock, sms, quotas, settings.SMS_DAILY_REQUEST_ALERTS);
   const dispatch = new Dispatch(db, clock, notifications, requests, requestTexts);
   const descriptions = new Descriptions(db, quotas, writer);

@@ -10,7 +10,7 @@ import { findByIdentity, updateUser } from '../modules/users/repository';
 // Each command returns what it has to say.
 
 export async function applyMigrations(db: Database): Promise<string> {
-  const applied = await migrate(db);
+  const applied = await migrate(db.pool.options.connectionString!);
   return applied.length > 0 ? `Applied ${applied.join(', ')}.` : 'The database is up to date.';
 }
 

@@ -1,13 +1,5 @@
-import {
-  Logger as QueueLogger,
-  run,
-  runMigrations,
-  type Runner,
-  type TaskList,
-} from 'graphile-worker';
 import { sql } from 'kysely';
-import type { Logger } from 'pino';
-import type { Database, Tx } from './db/database';
+import type { Tx } from './db/database';
 
 /** Work that follows a change, by name. A job may run twice, so each is safe to repeat. */
 interface JobPayloads {
@@ -24,7 +16,7 @@ export type JobHandlers = {
   [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void>;
 };
 
-const SCHEDULE = ['17 * * * * tidyUp', '* * * * * checkPayments ?max=1'];
+export const SCHEDULE = ['17 * * * * tidyUp', '* * * * * checkPayments ?max=1'];
 
 /** The job is committed with the change that calls for it, or not at all. */
 export async function queueJob<Name extends keyof JobPayloads>(
@@ -36,21 +28,4 @@ export async function queueJob<Name extends keyof JobPayloads>(
   await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, max_attempts => ${attempts})`.execute(
     tx,
   );
-}
-
-export async function migrateJobQueue(db: Database): Promise<void> {
-  await runMigrations({ pgPool: db.pool, logger: new QueueLogger(() => () => undefined) });
-}
-
-export function runJobs(db: Database, handlers: JobHandlers, log: Logger): Promise<Runner> {
-  return run({
-    pgPool: db.pool,
-    taskList: handlers as TaskList,
-    crontab: SCHEDULE.join('\n'),
-    concurrency: 3,
-    noHandleSignals: true,
-    logger: new QueueLogger(() => (level: string, message) => {
-      if (level === 'error' || level === 'warning') log.warn(message);
-    }),
-  });
 }

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@qaris/contract';
 import { riyadhDay } from '@qaris/market';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Clock } from './clock';
 import type { Db } from './db/database';
 import type { Keyring } from './keyring';
@@ -13,6 +13,19 @@ interface Allowance {
 
 export interface Quota extends Allowance {
   refusal: ErrorCode;
+}
+
+/** Counts one use and returns a row, unless the day's are spent. `source` can make it conditional. */
+export function spendStatement(
+  day: unknown,
+  key: unknown,
+  { perDay }: Allowance,
+  source = sql``,
+): RawBuilder<unknown> {
+  return sql`
+    insert into daily_quotas select ${day}, ${key}, 1 ${source}
+    on conflict (day, key) do update set used = daily_quotas.used + 1 where daily_quotas.used < ${perDay}
+    returning used`;
 }
 
 /** Limits per Riyadh day. They count inside the caller's transaction, so a rollback costs nothing. */
@@ -28,17 +41,8 @@ export class DailyQuotas {
 
   async trySpend(db: Db, allowance: Allowance, subject: string): Promise<boolean> {
     if (allowance.perDay === 0) return false;
-    const { numInsertedOrUpdatedRows } = await db
-      .insertInto('dailyQuotas')
-      .values({ ...this.counter(allowance, subject), used: 1 })
-      .onConflict((conflict) =>
-        conflict
-          .columns(['day', 'key'])
-          .doUpdateSet({ used: sql`daily_quotas.used + 1` })
-          .where('dailyQuotas.used', '<', allowance.perDay),
-      )
-      .executeTakeFirst();
-    return numInsertedOrUpdatedRows === 1n;
+    const { day, key } = this.counter(allowance, subject);
+    return (await spendStatement(day, key, allowance).execute(db)).rows.length > 0;
   }
 
   async giveBack(db: Db, allowance: Allowance, subject: string): Promise<void> {
@@ -53,7 +57,7 @@ export class DailyQuotas {
     await db.deleteFrom('dailyQuotas').where('day', '<', riyadhDay(this.clock.now())).execute();
   }
 
-  private counter({ name }: Allowance, subject: string): { day: string; key: string } {
+  counter({ name }: Allowance, subject: string): { day: string; key: string } {
     // Subjects are phones and IP addresses, which have no need to be readable here.
     return {
       day: riyadhDay(this.clock.now()),

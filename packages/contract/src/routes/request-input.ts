@@ -43,6 +43,8 @@ const Repair = Part.extend({
   alarmCode: blankable(line(1, REQUEST_LIMITS.alarmCode)),
 });
 
+const Coordinates = Common.pick({ lat: true, lng: true });
+
 function checkPlace(
   { originCity, lat = null, lng = null }: z.output<typeof Common>,
   context: z.RefinementCtx,
@@ -59,7 +61,7 @@ export function pinOf({ lat, lng }: { lat?: number | null; lng?: number | null }
 
 export const RequestInput = z
   .discriminatedUnion('type', [Transport, Repair, Part])
-  .superRefine(checkPlace, { when: ({ value }) => typeof value === 'object' && value !== null })
+  .superRefine(checkPlace, { when: ({ value }) => Coordinates.safeParse(value).success })
   .transform((request) => ({
     ...request,
     originCity: request.originCity ?? nearestCity(pinOf(request)!).id,

@@ -2,13 +2,14 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kyse
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { reasonOf, SetupError } from '../startup';
+import { isDeadlock } from './failures';
 import type { Tables } from './tables';
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
 export type Tx = Transaction<Tables>;
 
-const CONNECT_TIMEOUT_MS = 10_000;
+const CONNECT_TIMEOUT_MS = 5000;
 const POOL_SIZE = 12;
 
 pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
@@ -24,14 +25,20 @@ export class Database extends Kysely<Tables> {
     });
   }
 
-  async transact<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  /** PostgreSQL breaks a deadlock by rolling one side back, and that side then runs again. */
+  async transact<Result>(work: (tx: Tx) => Promise<Result>, retries = 2): Promise<Result> {
     const effects: (() => void)[] = [];
-    const result = await this.transaction().execute((tx) => {
-      commitEffects.set(tx, effects);
-      return work(tx);
-    });
-    effects.forEach((effect) => effect());
-    return result;
+    try {
+      const result = await this.transaction().execute((tx) => {
+        commitEffects.set(tx, effects);
+        return work(tx);
+      });
+      effects.forEach((effect) => effect());
+      return result;
+    } catch (error) {
+      if (retries > 0 && isDeadlock(error)) return this.transact(work, retries - 1);
+      throw error;
+    }
   }
 }
 
@@ -40,11 +47,19 @@ export function afterCommit(tx: Tx, effect: () => void): void {
   commitEffects.get(tx)!.push(effect);
 }
 
-export async function connectDatabase(url: string, log?: Logger): Promise<Database> {
+export async function connectDatabase(
+  url: string,
+  { log, statementTimeoutMs }: { log?: Logger; statementTimeoutMs?: number } = {},
+): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
+    // These two cover a peer that vanishes without closing its connection.
+    query_timeout: statementTimeoutMs && statementTimeoutMs + 2000,
+    idle_in_transaction_session_timeout: statementTimeoutMs,
+    keepAlive: true,
     // Compiling a query takes longer than any of ours runs.
     options: '-c jit=off',
   });
@@ -62,8 +77,4 @@ export async function connectDatabase(url: string, log?: Logger): Promise<Databa
     );
   }
   return new Database(pool);
-}
-
-export function violates(error: unknown, constraint: string): boolean {
-  return error instanceof pg.DatabaseError && error.constraint === constraint;
 }

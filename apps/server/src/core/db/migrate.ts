@@ -2,9 +2,9 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Migrator, sql, type Migration } from 'kysely';
 import { MIGRATIONS_FOLDER } from '../../paths';
-import { migrateJobQueue } from '../jobs';
+import { migrateJobQueue } from '../job-runner';
 import { reasonOf, SetupError } from '../startup';
-import type { Database } from './database';
+import { connectDatabase } from './database';
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const files = await readdir(MIGRATIONS_FOLDER);
@@ -22,12 +22,22 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 /** Brings the database up to date, and returns the names of the migrations that it applied. */
-export async function migrate(db: Database): Promise<string[]> {
-  const { error, results = [] } = await new Migrator({
-    db,
-    provider: { getMigrations },
-  }).migrateToLatest();
-  if (error) throw new SetupError(`The database could not be migrated: ${reasonOf(error)}.`);
-  await migrateJobQueue(db);
-  return results.map(({ migrationName }) => migrationName);
+export async function migrate(url: string): Promise<string[]> {
+  // Its own connections, since building an index can take longer than any request may.
+  const db = await connectDatabase(url);
+  try {
+    return await db.connection().execute(async (held) => {
+      // Servers that start together take turns. Closing the connections lets go of the lock.
+      await sql`select pg_advisory_lock(hashtext('qaris migrations'))`.execute(held);
+      await migrateJobQueue(db);
+      const { error, results = [] } = await new Migrator({
+        db,
+        provider: { getMigrations },
+      }).migrateToLatest();
+      if (error) throw new SetupError(`The database could not be migrated: ${reasonOf(error)}.`);
+      return results.map(({ migrationName }) => migrationName);
+    });
+  } finally {
+    await db.pool.end();
+  }
 }

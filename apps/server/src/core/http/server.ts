@@ -9,6 +9,7 @@ import Fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
+import { isOutage, lostItsRecord } from '../db/failures';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
 
@@ -28,6 +29,8 @@ const CODES_BY_STATUS: Record<number, ErrorCode> = {
 
 export function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
+  if (isOutage(error)) return new Refusal('unavailable', {}, error);
+  if (lostItsRecord(error)) return new Refusal('not_found');
   const { statusCode = 500 } = error as FastifyError;
   return new Refusal(CODES_BY_STATUS[statusCode] ?? 'server_error', {}, error);
 }
@@ -41,6 +44,8 @@ export async function createHttpServer(
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     bodyLimit: LARGEST_JSON_BYTES,
+    // A request that arrives during a graceful stop is answered like any other.
+    return503OnClosing: false,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendRefusal,
   });
@@ -74,6 +79,12 @@ export async function createHttpServer(
   // The route's pattern is logged and never its address, which can hold search words or a signature.
   http.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) });
+    done();
+  });
+  // Closing drops idle connections once. Those still answering would then idle until they time out.
+  http.addHook('preClose', (done) => {
+    const sweep = setInterval(() => http.server.closeIdleConnections(), 100).unref();
+    http.server.once('close', () => clearInterval(sweep));
     done();
   });
   return http;

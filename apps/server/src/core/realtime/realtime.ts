@@ -4,6 +4,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 import type { Database } from '../db/database';
+import { relayPool } from './relay-pool';
 
 const LARGEST_EVENT_BYTES = 64 * 1024;
 /** Events within this time share one NOTIFY. */
@@ -23,11 +24,14 @@ export class Realtime {
     this.io = new Server(server, {
       serveClient: false,
       maxHttpBufferSize: LARGEST_EVENT_BYTES,
-      adapter: createAdapter(db.pool, {
-        // PostgreSQL refuses a notice of exactly 8000 bytes, which the default would still send.
-        payloadThreshold: 7900,
-        errorHandler: (err) => log.warn({ err }, 'socket fan-out failed'),
-      }),
+      adapter: createAdapter(
+        relayPool(db.pool, () => this.reconnectEveryone()),
+        {
+          // PostgreSQL refuses a notice of exactly 8000 bytes, which the default would still send.
+          payloadThreshold: 7900,
+          errorHandler: (err) => log.warn({ err }, 'socket fan-out failed'),
+        },
+      ),
     });
     this.io.on('tellings', (tellings: Telling[]) =>
       tellings.forEach((telling) => this.tellHere(telling)),
@@ -59,6 +63,11 @@ export class Realtime {
 
   dropUser(userId: string): void {
     this.io.in(userRoom(userId)).disconnectSockets(true);
+  }
+
+  /** Other servers' events were lost while this one could not listen. Apps catch up as they reconnect. */
+  reconnectEveryone(): void {
+    for (const socket of this.io.sockets.sockets.values()) socket.conn.close();
   }
 
   private tellHere([rooms, event, ...payload]: Telling): void {

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Message, NewMessage, Page, PageQuery } from '@qaris/contract';
 import type { Clock } from '../../core/clock';
-import { afterCommit, violates, type Database, type Db, type Tx } from '../../core/db/database';
+import { afterCommit, type Database, type Db, type Tx } from '../../core/db/database';
+import { violates } from '../../core/db/failures';
 import { mapPage } from '../../core/db/paging';
+import type { DailyQuotas } from '../../core/quotas';
 import type { Realtime } from '../../core/realtime/realtime';
 import { found, Refusal } from '../../core/refusal';
 import { uploadIdIn } from '../media/links';
@@ -10,7 +12,7 @@ import type { Media } from '../media/service';
 import type { Notifications } from '../notifications/service';
 import { toMessage } from './messages';
 import * as repository from './repository';
-import { storeMessage, type Stored } from './store-message';
+import { DAILY_MESSAGES, storeMessage, type Stored } from './store-message';
 
 /** What is said inside a conversation. */
 export class Chat {
@@ -18,6 +20,7 @@ export class Chat {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly realtime: Realtime,
+    private readonly quotas: DailyQuotas,
     private readonly media: Media,
     private readonly notifications: Notifications,
   ) {}
@@ -41,8 +44,10 @@ export class Chat {
       throw error;
     });
     if (!stored) {
-      await this.join(senderId, input.conversationId);
-      throw new Refusal('blocked');
+      const { isBlocked, personId } = found(
+        await repository.findConversation(this.db, senderId, input.conversationId),
+      );
+      throw new Refusal(isBlocked || !personId ? 'blocked' : 'daily_limit');
     }
 
     const message = toMessage(stored, this.media.links);
@@ -89,6 +94,7 @@ export class Chat {
         text: text ?? null,
         imageId,
         now: this.clock.now(),
+        ...this.quotas.counter(DAILY_MESSAGES, senderId),
       });
       return stored;
     };

@@ -2,10 +2,13 @@ import type { Notification } from '@qaris/contract';
 import type { Instant } from '@qaris/market';
 import { sql } from 'kysely';
 import { prepared, type Slots } from '../../core/db/prepared';
+import { spendStatement } from '../../core/quotas';
 import { upsertMessageNotice } from '../notifications/repository';
 import { noBlockBetween } from '../visibility/conditions';
 import { listingTitle, requestBrief } from '../visibility/subjects';
 import type { MessageRow } from './messages';
+
+export const DAILY_MESSAGES = { name: 'messages', perDay: 5000 };
 
 interface Input {
   id: string;
@@ -15,6 +18,9 @@ interface Input {
   text: string | null;
   imageId: string | null;
   now: Instant;
+  /** The sender's counter for the daily limit. */
+  day: string;
+  key: string;
 }
 
 export interface Stored extends MessageRow, Pick<Notification, 'listingTitle' | 'request'> {
@@ -24,10 +30,10 @@ export interface Stored extends MessageRow, Pick<Notification, 'listingTitle' | 
 
 /**
  * Checks, numbers and stores a message, and notifies its recipient, in one round trip.
- * A resend returns the first copy. No row comes back if the sender may not write here.
+ * A resend returns the first copy. No row comes back if the sender may not write here, or no more today.
  */
 export const storeMessage = prepared((_, input: Slots<Input>) => {
-  const { id, conversationId, senderId, clientId, text, imageId, now } = input;
+  const { id, conversationId, senderId, clientId, text, imageId, now, day, key } = input;
   return sql<Stored>`
     with recipient as (
       select theirs.user_id
@@ -37,10 +43,11 @@ export const storeMessage = prepared((_, input: Slots<Input>) => {
     ), earlier as (
       select * from messages
       where sender_id = ${senderId} and conversation_id = ${conversationId} and client_id = ${clientId}
+    ), allowed as (
+      ${spendStatement(day, key, DAILY_MESSAGES, sql`from recipient where ${noBlockBetween(senderId, 'userId')} and not exists (table earlier)`)}
     ), numbered as (
       update conversations set last_seq = last_seq + 1, last_message_at = ${now}
-      from recipient
-      where id = ${conversationId} and ${noBlockBetween(senderId, 'recipient.userId')} and not exists (table earlier)
+      from allowed where id = ${conversationId}
       returning id, last_seq, listing_id, request_id
     ), stored as (
       insert into messages (id, conversation_id, seq, sender_id, client_id, text, image_id, created_at)

@@ -5,16 +5,20 @@ import { sql } from 'kysely';
 import type { Clock } from '../../core/clock';
 import type { Database, Tx } from '../../core/db/database';
 import { queueJob } from '../../core/jobs';
+import type { DailyQuotas, Quota } from '../../core/quotas';
 import { found, parseInput, Refusal } from '../../core/refusal';
 import type { Media } from '../media/service';
 import type { Users } from '../users/service';
 import * as repository from './repository';
+
+const DAILY_LISTINGS: Quota = { name: 'listings', perDay: 300, refusal: 'daily_limit' };
 
 /** What an owner does to their listings. */
 export class Listings {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly quotas: DailyQuotas,
     private readonly media: Media,
     private readonly users: Users,
   ) {}
@@ -31,6 +35,7 @@ export class Listings {
         return published.id;
       }
 
+      await this.quotas.spend(tx, DAILY_LISTINGS, ownerId);
       const id = randomUUID();
       const now = this.clock.now();
       await repository.recordPosting(tx, ownerId, input);

@@ -4,6 +4,7 @@ import { DAY, later } from '@qaris/market';
 import type { Clock } from '../../core/clock';
 import type { Database, Tx } from '../../core/db/database';
 import { queueJob } from '../../core/jobs';
+import type { DailyQuotas, Quota } from '../../core/quotas';
 import { found, invalid, Refusal } from '../../core/refusal';
 import type { FileStore } from '../../outside/files/file-store';
 import { fileNames, uploadIdIn, type MediaLinks } from './links';
@@ -11,6 +12,7 @@ import { processPhoto } from './process-photo';
 import * as repository from './repository';
 
 const UNATTACHED_LIFETIME = 7 * DAY;
+const DAILY_UPLOADS: Quota = { name: 'uploads', perDay: 3000, refusal: 'daily_limit' };
 
 interface PhotoSet {
   recordId: string;
@@ -26,10 +28,12 @@ export class Media {
     private readonly db: Database,
     private readonly files: FileStore,
     private readonly clock: Clock,
+    private readonly quotas: DailyQuotas,
     readonly links: MediaLinks,
   ) {}
 
   async upload(ownerId: string, bytes: Buffer): Promise<Photo> {
+    await this.quotas.spend(this.db, DAILY_UPLOADS, ownerId);
     const { full, thumbnail } = await processPhoto(bytes);
     const id = randomUUID();
     // The row comes first, so that the tidy-up can find whatever a failed write leaves.

@@ -4,6 +4,7 @@ import type { Clock } from '../../core/clock';
 import { afterCommit, type Database, type Db, type Tx } from '../../core/db/database';
 import { highestFirst, mapPage } from '../../core/db/paging';
 import type { Tables } from '../../core/db/tables';
+import type { DailyQuotas, Quota } from '../../core/quotas';
 import type { Realtime } from '../../core/realtime/realtime';
 import { found, Refusal } from '../../core/refusal';
 import type { Inbox } from '../chat/inbox';
@@ -16,6 +17,8 @@ import { findResponders, lockRequest, type RequestRow } from './repository';
 import type { Requests } from './service';
 
 type Row = Selectable<Tables['offers']> & PersonRow & { isAccepted: boolean };
+
+const DAILY_OFFERS: Quota = { name: 'offers', perDay: 300, refusal: 'daily_limit' };
 
 /** Highest first. An offer with no price comes after every priced one. */
 const RANKS: Record<OfferSort, RawBuilder<unknown>> = {
@@ -48,6 +51,7 @@ export class Offers {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly realtime: Realtime,
+    private readonly quotas: DailyQuotas,
     private readonly links: MediaLinks,
     private readonly notifications: Notifications,
     private readonly inbox: Inbox,
@@ -85,6 +89,7 @@ export class Offers {
       const request = await this.lockAsResponder(tx, responderId, requestId);
       if (!request.isOpen) throw new Refusal('request_not_open');
 
+      await this.quotas.spend(tx, DAILY_OFFERS, responderId);
       const { point } = await this.providers.whereabouts(tx, responderId);
       const conversationId = await this.inbox.openAboutRequest(
         tx,

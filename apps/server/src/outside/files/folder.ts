@@ -16,7 +16,7 @@ export async function folderStore(folder: string): Promise<FileStore> {
   return {
     async write(name, bytes) {
       await mkdir(path.dirname(pathOf(name)), { recursive: true });
-      await writeFile(pathOf(name), bytes);
+      await writeFile(pathOf(name), bytes, { flush: true });
     },
     read: (name) =>
       readFile(pathOf(name)).catch((error: NodeJS.ErrnoException) => {
