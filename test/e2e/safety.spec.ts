@@ -1,4 +1,5 @@
 import { json } from 'node:stream/consumers';
+import { openConsole } from './support/console';
 import { expect, test } from './support/fixtures';
 
 async function sendReport(phone) {
@@ -26,12 +27,13 @@ test('acceptance check 9: reports', async ({ market, openPhone }) => {
   await owners.sees('Too good to be true', 'Hidden after several reports');
 });
 
-test('a message is reported, and its suspended author sees why at once', async ({
+test('a report goes from the phone to the console, and the decision to its owner', async ({
+  browser,
   market,
   openPhone,
 }) => {
   const { id, buyer, seller } = await market.chat();
-  const { message } = await seller.send(id, 'Send a deposit first');
+  await seller.send(id, 'Send a deposit first');
   const [reporter, author] = [
     await openPhone(buyer, { path: `/chat/${id}` }),
     await openPhone(seller, { path: `/chat/${id}` }),
@@ -39,8 +41,11 @@ test('a message is reported, and its suspended author sees why at once', async (
   await reporter.tap('Send a deposit first');
   await sendReport(reporter);
 
-  await (await market.moderator()).decide(message.id, 'suspend', 'Asking for deposits');
+  const desk = await openConsole(browser, market);
+  await desk.decide('Send a deposit first', 'suspend', 'Asking for deposits');
+  await desk.close();
   await expect(author.field('Write a message')).not.toBeEditable();
+  await author.launch('/notifications');
   await author.openCard('Your account was suspended');
   await author.sees(/Asking for deposits\s+To appeal, write to support@example.com/);
 });
