@@ -24,6 +24,7 @@ export default defineConfig({
           name: 'release',
           include: ['test/release/**/*.test.ts'],
           fileParallelism: false,
+          expect: { poll: { timeout: 120_000 } },
           testTimeout: 900_000,
           hookTimeout: 900_000,
         },
