@@ -27,10 +27,10 @@ const LAYERS = {
   'apps/server/src/modules': [
     ['visibility', 'media', 'descriptions'],
     ['users', 'notifications'],
-    ['auth', 'listings'],
+    ['auth', 'listings', 'ratings'],
     ['chat', 'following', 'deals', 'site'],
     ['requests'],
-    ['moderation'],
+    ['alerts', 'trips', 'moderation'],
   ],
 };
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { freshMarket } from '../support/api-test';
-import { ask, REPAIR } from '../support/requests';
+import { ask, emptyReturn, REPAIR } from '../support/requests';
 
 const market = freshMarket();
 const MARK = 'Zzleaver';
@@ -51,6 +51,14 @@ async function busyUser(other, moderator) {
     id,
     responseId: (await user.makeOffer({ id, body: { note: MARK } })).id,
   });
+
+  await user.rate({ id: other.id, body: { stars: 5, comment: MARK } });
+  await other.rate({ id: user.id, body: { stars: 4 } });
+  await user.postTrip({ body: emptyReturn(market) });
+  await Promise.all([
+    user.saveSearch({ body: { q: MARK } }),
+    other.saveSearch({ body: { sellerId: user.id } }),
+  ]);
 
   await user.report({
     body: { targetType: 'message', targetId: message.id, reason: 'spam', note: MARK },

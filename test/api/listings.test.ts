@@ -42,6 +42,9 @@ test('a listing is read as it was typed, and shows nothing private of its owner'
     displayName: 'أبو فهد',
     city: 'riyadh',
     avatarUrl: null,
+    rating: null,
+    mayBeRated: false,
+    shownPhone: null,
     createdAt: expect.any(String),
   });
   expect(JSON.stringify(listing)).not.toContain(owner.phone.slice(4));

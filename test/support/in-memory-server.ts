@@ -29,6 +29,10 @@ export class InMemoryServer {
     status: 'active',
     suspensionReason: null,
     isProfileComplete: true,
+    showsPhone: false,
+    shownPhone: null,
+    rating: null,
+    mayBeRated: false,
   };
 
   handlers = {
@@ -42,6 +46,7 @@ export class InMemoryServer {
     listOwnListings: () => page(this.listings.filter(({ ownerId }) => ownerId === this.user.id)),
     getListing: ({ id }) => this.listings.find((listing) => listing.id === id),
     getAppVersion: ({ query }) => ({ ...query, latest: '1.0.0', minimum: '1.0.0', storeUrl: null }),
+    getPriceGuide: () => ({ guide: null }),
     getBadges: () => ({ notifications: 0, chats: 0 }),
     getMarks: () => ({ favorites: [], follows: [] }),
     getInterest: () => ({ categoryId: null }),
@@ -67,6 +72,8 @@ export class InMemoryServer {
       specs: {},
       route: null,
       cargoType: null,
+      saveCount: 0,
+      chatCount: 0,
       hiddenReason: null,
       dealAmountSar: null,
       description: '',

@@ -18,6 +18,17 @@ export function transport(market, fields = {}) {
   };
 }
 
+export function emptyReturn(market, fields = {}) {
+  return {
+    originCity: 'riyadh',
+    destination: 'jeddah',
+    day: dayIn(market, 1),
+    tons: 10,
+    tempClass: 'frozen',
+    ...fields,
+  };
+}
+
 /** Posts a request, and returns it once the providers have been told. */
 export async function ask(market, owner, body) {
   const { id } = await owner.postRequest({ body });

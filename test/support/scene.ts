@@ -1,7 +1,7 @@
 import { ROUTES } from '@qaris/contract';
 import { TRUCK } from './market';
 import { fileForm, plainPhoto } from './photos';
-import { ask, HIGHWAY, REPAIR } from './requests';
+import { ask, emptyReturn, HIGHWAY, REPAIR, transport } from './requests';
 
 /** An owner with one of everything, a partner who deals with them, and what about them is private. */
 export async function setScene(market) {
@@ -16,7 +16,12 @@ export async function setScene(market) {
   const sold = await owner.post({ photos: listing.photos });
   const commission = await owner.closeListing({ id: sold.id, body: { dealAmountSar: '98765.43' } });
   const chat = await partner.openConversation({ body: { listingId: listing.id } });
-  const request = await ask(market, owner, { ...REPAIR, ...HIGHWAY });
+  const request = await ask(market, owner, transport(market, HIGHWAY));
+  const [trip, passing] = [
+    await owner.postTrip({ body: emptyReturn(market) }),
+    await partner.postTrip({ body: emptyReturn(market) }),
+  ];
+  const search = await owner.saveSearch({ body: { q: 'دينا' } });
   const offer = await partner.makeOffer({ id: request.id, body: {} });
   await partner.report({ body: { targetType: 'listing', targetId: listing.id, reason: 'spam' } });
   const [reported] = await market.sql('select id from cases where target_id = $1', listing.id);
@@ -24,12 +29,38 @@ export async function setScene(market) {
   const secrets = new RegExp(
     [phone.slice(4), email, '24\\.4321', '98765\\.43', '987\\.65', '":22\\.72\\b'].join('|'),
   );
-  return { owner, partner, listing, sold, commission, chat, request, offer, reported, secrets };
+  return {
+    owner,
+    partner,
+    listing,
+    sold,
+    commission,
+    chat,
+    request,
+    offer,
+    reported,
+    trip,
+    passing,
+    search,
+    secrets,
+  };
 }
 
 /** A well-formed call to the route, aimed at the scene's records. */
 export async function callFor(name, market, scene, caller) {
-  const { owner, listing, sold, commission, chat, request, offer, reported } = scene;
+  const {
+    owner,
+    listing,
+    sold,
+    commission,
+    chat,
+    request,
+    offer,
+    reported,
+    trip,
+    passing,
+    search,
+  } = scene;
   const photo = async () => (await caller.upload?.().catch(() => null)) ?? listing.photos[0];
   const bodies = {
     requestCode: () => ({ phone: market.newPhone() }),
@@ -63,6 +94,10 @@ export async function callFor(name, market, scene, caller) {
     makeOffer: () => ({ priceSar: 300 }),
     updateProvider: () => ({ kinds: ['repair'], basePoint: { lat: 24, lng: 46 } }),
     report: () => ({ targetType: 'user', targetId: owner.id, reason: 'spam' }),
+    saveSearch: () => ({ q: 'ثلاجة' }),
+    postTrip: () => emptyReturn(market),
+    rate: () => ({ stars: 5 }),
+    setMuted: () => ({ types: ['message'] }),
     decideCase: () => ({ action: 'dismiss', reason: 'سليم', revision: 0 }),
   };
   const records = {
@@ -71,6 +106,8 @@ export async function callFor(name, market, scene, caller) {
     conversations: chat,
     requests: request,
     moderation: reported,
+    trips: trip,
+    'saved-searches': search,
   };
   const { id } = records[ROUTES[name].path.split('/')[1]] ?? owner;
   return {
@@ -78,7 +115,9 @@ export async function callFor(name, market, scene, caller) {
     listingId: listing.id,
     userId: owner.id,
     responseId: offer.id,
-    query: name === 'getAppVersion' ? { platform: 'ios' } : {},
+    tripId: passing.id,
+    query:
+      { getAppVersion: { platform: 'ios' }, getPriceGuide: { categoryId: 'sale' } }[name] ?? {},
     body: await bodies[name]?.(),
   };
 }

@@ -4,12 +4,17 @@ import type { Services } from './services';
 export function jobHandlers(services: Services): JobHandlers {
   return {
     deleteFiles: ({ uploadIds }) => services.media.deleteFiles(uploadIds),
-    tellFollowers: ({ listingId, ownerId }) => services.follows.tellFollowers(listingId, ownerId),
-    tellProviders: ({ requestId }) => services.dispatch.tellProviders(requestId),
+    announceListing: (listing) => services.listingAlerts.announce(listing),
+    announcePriceDrop: (listing) => services.listingAlerts.announcePriceDrop(listing),
+    async tellProviders({ requestId }) {
+      await services.dispatch.tellProviders(requestId);
+      await services.tripMatches.tellDrivers(requestId);
+    },
     textProvider: ({ requestId, userId }) => services.requestTexts.send(requestId, userId),
     mailModerator: ({ caseId, moderatorId }) => services.moderatorAlerts.send(caseId, moderatorId),
     checkPayments: () => services.reconciler.checkAllDue(),
     async tidyUp() {
+      await services.trips.forgetPast();
       await services.notifications.forgetOld();
       await services.media.discardNeverAttached();
       await services.codes.forgetExpired();

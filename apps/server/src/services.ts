@@ -4,6 +4,8 @@ import { Keyring } from './core/keyring';
 import { DailyQuotas } from './core/quotas';
 import type { Realtime } from './core/realtime/realtime';
 import type { Settings } from './core/settings';
+import { SavedSearches } from './modules/alerts/saved-searches';
+import { ListingAlerts } from './modules/alerts/service';
 import { Codes } from './modules/auth/codes';
 import { CodeCourier } from './modules/auth/courier';
 import { Sessions } from './modules/auth/sessions';
@@ -25,12 +27,15 @@ import { Decisions } from './modules/moderation/decisions';
 import { CaseQueue } from './modules/moderation/queue';
 import { Reports } from './modules/moderation/reports';
 import { Notifications } from './modules/notifications/service';
+import { Ratings } from './modules/ratings/service';
 import { Board } from './modules/requests/board';
 import { Dispatch } from './modules/requests/dispatch';
 import { Offers } from './modules/requests/offers';
 import { Providers } from './modules/requests/providers';
 import { Requests } from './modules/requests/service';
 import { RequestTexts } from './modules/requests/texts';
+import { TripMatches } from './modules/trips/matches';
+import { Trips } from './modules/trips/service';
 import { Blocks } from './modules/users/blocks';
 import { Users } from './modules/users/service';
 import type { FileStore } from './outside/files/file-store';
@@ -66,6 +71,7 @@ export function createServices(
   const users = new Users(db, clock, media);
   const blocks = new Blocks(db, clock, links, realtime);
   const notifications = new Notifications(db, clock, realtime);
+  const ratings = new Ratings(db, clock, links, users);
   const codes = new Codes(
     db,
     clock,
@@ -78,7 +84,7 @@ export function createServices(
   const inbox = new Inbox(db, clock, links, catalogue);
   const chat = new Chat(db, clock, realtime, quotas, media, notifications);
   const favorites = new Favorites(db, clock, catalogue);
-  const follows = new Follows(db, clock, links, users, notifications);
+  const follows = new Follows(db, clock, links, users);
   const providers = new Providers(db, settings.SMS_DAILY_REQUEST_ALERTS > 0);
   const board = new Board(db, clock, links, providers);
   const requests = new Requests(db, clock, realtime, quotas, media, users);
@@ -89,6 +95,7 @@ export function createServices(
     quotas,
     links,
     notifications,
+    ratings,
     inbox,
     providers,
     requests,
@@ -98,7 +105,7 @@ export function createServices(
   const descriptions = new Descriptions(db, quotas, writer);
   const reconciler = new Reconciler(db, clock, gateway);
   const checkouts = new Checkouts(db, clock, settings.PUBLIC_URL, reconciler);
-  const commissions = new Commissions(db, clock, notifications, catalogue, listings, reconciler);
+  const commissions = new Commissions(db, clock, notifications, catalogue, reconciler);
   const unsettled = new UnsettledIdentities(keyring);
   const reports = new Reports(db, clock, quotas, media, notifications, listings);
   const decisions = new Decisions(db, clock, media, notifications, {
@@ -106,9 +113,14 @@ export function createServices(
     listings,
     chat,
     requests,
+    ratings,
   });
   const caseQueue = new CaseQueue(db, clock, links);
   const moderatorAlerts = new ModeratorAlerts(db, mail, settings.PUBLIC_URL);
+  const savedSearches = new SavedSearches(db, clock);
+  const listingAlerts = new ListingAlerts(db, notifications);
+  const trips = new Trips(db, clock, users);
+  const tripMatches = new TripMatches(db, clock, links, notifications, inbox, board, requests);
   return {
     db,
     realtime,
@@ -140,5 +152,10 @@ export function createServices(
     decisions,
     caseQueue,
     moderatorAlerts,
+    ratings,
+    savedSearches,
+    listingAlerts,
+    trips,
+    tripMatches,
   };
 }

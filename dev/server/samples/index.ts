@@ -8,13 +8,16 @@ import { drawPicture } from './pictures';
 import { addReports } from './reports';
 import { addRequests } from './requests';
 import type { UserIds } from './sample-ids';
+import { addPastJobs, addTrade } from './trade';
 import { sampleUser } from './users';
 
 /** Fills a database that has no users, through the services that the API itself calls. */
 export async function addSamples(app: DevApp): Promise<void> {
   if (await app.services.db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return;
   const userIds = await addAccounts(app);
+  await addPastJobs(app, userIds);
   await addListings(app, userIds);
+  await addTrade(app, userIds);
   await addRequests(app, userIds);
   await addChats(app, userIds);
   await addReports(app, userIds);

@@ -1,4 +1,5 @@
 import { accountRoutes } from './routes/account';
+import { alertRoutes } from './routes/alerts';
 import { appRoutes } from './routes/app';
 import { authRoutes } from './routes/auth';
 import { blockRoutes } from './routes/blocks';
@@ -11,10 +12,13 @@ import { mediaRoutes } from './routes/media';
 import { moderationRoutes } from './routes/moderation';
 import { notificationRoutes } from './routes/notifications';
 import { offerRoutes } from './routes/offers';
+import { priceGuideRoutes } from './routes/price-guide';
 import { providerRoutes } from './routes/providers';
+import { ratingRoutes } from './routes/ratings';
 import { reportRoutes } from './routes/reports';
 import { requestRoutes } from './routes/requests';
 import { serviceRoutes } from './routes/service';
+import { tripRoutes } from './routes/trips';
 import { userRoutes } from './routes/users';
 
 /** Every route, once. Validation, access checks, the clients and OpenAPI are made from it. */
@@ -37,6 +41,10 @@ export const ROUTES = {
   ...moderationRoutes,
   ...appRoutes,
   ...accountRoutes,
+  ...alertRoutes,
+  ...tripRoutes,
+  ...ratingRoutes,
+  ...priceGuideRoutes,
 };
 
 export type Routes = typeof ROUTES;

@@ -46,3 +46,7 @@ export function commissionOn(dealAmount: Money): Money {
 export function contractTotal(rate: Money, periods: number): Money {
   return toMoney(toHalalas(rate) * BigInt(periods));
 }
+
+export function midway(first: Money, second: Money): Money {
+  return toMoney(divideHalfUp(toHalalas(first) + toHalalas(second), 2n));
+}

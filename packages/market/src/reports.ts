@@ -1,6 +1,6 @@
 import type { Bilingual } from './language';
 
-export const REPORT_TARGETS = ['listing', 'user', 'message', 'request'] as const;
+export const REPORT_TARGETS = ['listing', 'user', 'message', 'request', 'rating'] as const;
 export type ReportTarget = (typeof REPORT_TARGETS)[number];
 
 export const REPORT_REASONS = ['fraud', 'prohibited', 'offensive', 'spam', 'other'] as const;

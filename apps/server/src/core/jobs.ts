@@ -4,7 +4,8 @@ import type { Tx } from './db/database';
 /** Work that follows a change, by name. A job may run twice, so each is safe to repeat. */
 interface JobPayloads {
   deleteFiles: { uploadIds: string[] };
-  tellFollowers: { listingId: string; ownerId: string };
+  announceListing: { listingId: string; ownerId: string };
+  announcePriceDrop: { listingId: string; ownerId: string };
   tellProviders: { requestId: string };
   textProvider: { requestId: string; userId: string };
   mailModerator: { caseId: string; moderatorId: string };

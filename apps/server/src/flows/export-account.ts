@@ -70,6 +70,9 @@ const SECTIONS: Section[] = [
     'paidAt',
     'createdAt',
   ],
+  ['savedSearches', 'userId', 'filters', 'createdAt'],
+  ['trips', 'driverId', 'originCity', 'destination', 'day', 'tons', 'tempClass'],
+  ['ratings', 'raterId', 'ratedId', 'stars', 'comment', 'ratedAt'],
   ['reports', 'reporterId', 'reason', 'note', 'createdAt'],
 ];
 

@@ -3,6 +3,7 @@ import type { Handlers } from '../core/http/handlers';
 import type { Services } from '../services';
 import { block } from './block';
 import { changePhone, requestPhoneCode } from './change-phone';
+import { closeDeal } from './close-deal';
 import { deleteAccount } from './delete-account';
 import { deleteListing } from './delete-listing';
 import { exportAccount } from './export-account';
@@ -11,7 +12,10 @@ import { signIn } from './sign-in';
 export function flowHandlers(
   services: Services,
 ): Handlers<
-  typeof accountRoutes & typeof authRoutes & typeof blockRoutes & Pick<Routes, 'deleteListing'>
+  typeof accountRoutes &
+    typeof authRoutes &
+    typeof blockRoutes &
+    Pick<Routes, 'closeListing' | 'deleteListing'>
 > {
   return {
     requestCode: ({ body: { identity, language }, ip }) =>
@@ -25,6 +29,7 @@ export function flowHandlers(
     listBlocks: ({ viewer, query }) => services.blocks.list(viewer.id, query),
     block: ({ viewer, userId }) => block(services, viewer.id, userId),
     unblock: ({ viewer, userId }) => services.blocks.remove(viewer.id, userId),
+    closeListing: ({ viewer, id, body }) => closeDeal(services, viewer.id, id, body),
     deleteListing: ({ viewer, id }) => deleteListing(services, viewer.id, id),
   };
 }

@@ -2,6 +2,7 @@ import { CATEGORY_IDS, type CategoryId } from '@qaris/market';
 import { EQUIPMENT } from './equipment';
 import { OTHER } from './other';
 import { PARTS } from './parts';
+import { RENT_DAILY } from './rent-daily';
 import { RENT_HEAVY } from './rent-heavy';
 import { RENT_LIGHT } from './rent-light';
 import { SALE_HEAVY } from './sale-heavy';
@@ -14,7 +15,7 @@ export type { SampleListing };
 
 const SAMPLES_BY_CATEGORY: Record<CategoryId, CategorySample[]> = {
   sale: [...SALE_LIGHT, ...SALE_HEAVY],
-  rent: [...RENT_LIGHT, ...RENT_HEAVY],
+  rent: [...RENT_LIGHT, ...RENT_DAILY, ...RENT_HEAVY],
   equipment: EQUIPMENT,
   parts: PARTS,
   workshop: WORKSHOP,

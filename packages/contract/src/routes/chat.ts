@@ -69,6 +69,14 @@ export const chatRoutes = {
     query: PageQuery,
     output: pageOf(Conversation),
   },
+  listEnquirers: {
+    method: 'GET',
+    path: '/listings/:id/enquirers',
+    access: 'signed_in',
+    summary: "Those who wrote to the caller about the caller's listing",
+    query: PageQuery,
+    output: pageOf(Person),
+  },
   getConversation: {
     method: 'GET',
     path: '/conversations/:id',

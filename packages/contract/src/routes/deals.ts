@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { Amount, blankable, line } from '../inputs';
+import { Amount, blankable, Id, line } from '../inputs';
 import { Sar, Timestamp, Uuid } from '../outputs';
 import { pageOf, PageQuery } from '../paging';
 import type { RouteTable } from '../route';
@@ -37,13 +37,21 @@ export type Checkout = z.infer<typeof Checkout>;
 
 export const DealAmount = z.object({ dealAmountSar: Amount });
 
+const Closing = z.object({
+  dealAmountSar: blankable(Amount),
+  buyerId: blankable(Id).describe(
+    'Someone who wrote about the listing. Naming them lets the two rate each other.',
+  ),
+});
+export type Closing = z.output<typeof Closing>;
+
 export const dealRoutes = {
   closeListing: {
     method: 'POST',
     path: '/listings/:id/close',
     access: 'member',
     summary: 'Mark a listing sold or rented, which creates its commission',
-    body: z.object({ dealAmountSar: blankable(Amount) }),
+    body: Closing,
     output: Commission,
   },
   listCommissions: {

@@ -49,3 +49,7 @@ export type TypedFilters = z.input<typeof ListingFilters>;
 
 export const ListingSearch = ListingFilters.safeExtend(PageQuery.shape);
 export type ListingSearch = z.output<typeof ListingSearch>;
+
+export function onlySet(filters: ListingFilters): ListingFilters {
+  return Object.fromEntries(Object.entries(filters).filter(([, value]) => value));
+}

@@ -14,7 +14,7 @@ import { pageOf, PageQuery } from '../paging';
 import type { RouteTable } from '../route';
 import { ListingSearch } from './listing-filters';
 import { ListingChanges, ListingInput } from './listing-input';
-import { Person } from './users';
+import { Trader } from './users';
 
 const Category = z.object({
   id: z.enum(CATEGORY_IDS),
@@ -63,11 +63,14 @@ export const Listing = ListingCard.extend({
   description: z.string(),
   cargoType: z.string().nullable(),
   photos: z.array(z.string()),
-  seller: Person,
+  seller: Trader,
   dealAmountSar: Sar.nullable().describe('Only for the owner of a closed listing.'),
   updatedAt: Timestamp,
 });
 export type Listing = z.infer<typeof Listing>;
+
+const OwnListing = ListingCard.extend({ saveCount: z.int(), chatCount: z.int() });
+export type OwnListing = z.infer<typeof OwnListing>;
 
 export const OWN_LISTING_STATUSES = ['active', 'closed', 'hidden'] as const;
 export type OwnListingStatus = (typeof OWN_LISTING_STATUSES)[number];
@@ -133,6 +136,6 @@ export const listingRoutes = {
     access: 'signed_in',
     summary: "The caller's listings",
     query: OwnListingsQuery,
-    output: pageOf(ListingCard),
+    output: pageOf(OwnListing),
   },
 } as const satisfies RouteTable;

@@ -5,13 +5,17 @@ import { pageOf, PageQuery } from '../paging';
 import type { RouteTable } from '../route';
 import { RequestBrief } from './requests';
 
-const NOTIFICATION_TYPES = [
+export const NOTIFICATION_TYPES = [
   'message',
   'followed_post',
+  'saved_search',
+  'price_drop',
   'new_request',
+  'return_load',
   'request_response',
   'offer_accepted',
   'request_matched',
+  'rating_invite',
   'commission_due',
   'moderation',
 ] as const;
@@ -48,6 +52,10 @@ export const Notification = z.object({
 });
 export type Notification = z.infer<typeof Notification>;
 
+const Muted = z.object({
+  types: z.array(z.enum(NOTIFICATION_TYPES)).max(NOTIFICATION_TYPES.length),
+});
+
 const Badges = z.object({ notifications: z.int(), chats: z.int() });
 export type Badges = z.infer<typeof Badges>;
 
@@ -71,6 +79,21 @@ export const notificationRoutes = {
     path: '/notifications/read',
     access: 'signed_in',
     summary: 'Mark every notification read',
+  },
+  getMuted: {
+    method: 'GET',
+    path: '/me/muted',
+    access: 'signed_in',
+    summary: 'The kinds of notification that are turned off',
+    output: Muted,
+  },
+  setMuted: {
+    method: 'PUT',
+    path: '/me/muted',
+    access: 'signed_in',
+    summary: 'Choose which kinds are turned off',
+    body: Muted,
+    output: Muted,
   },
   getBadges: {
     method: 'GET',

@@ -5,13 +5,13 @@ import { pageOf, PageQuery } from '../paging';
 import type { RouteTable } from '../route';
 import { REQUEST_LIMITS } from './request-input';
 import { QuickRequest } from './requests';
-import { Person } from './users';
+import { Trader } from './users';
 
 export const RequestResponse = z.object({
   id: Uuid,
   requestId: Uuid,
   responderId: Uuid,
-  responder: Person,
+  responder: Trader,
   conversationId: Uuid,
   priceSar: Sar.nullable(),
   arrivalMinutes: z.int().nullable(),

@@ -16,9 +16,18 @@ export const Person = z.object({
 });
 export type Person = z.infer<typeof Person>;
 
+/** A person as someone about to deal with them sees them. */
+export const Trader = Person.extend({
+  rating: z.object({ average: z.number(), count: z.int() }).nullable(),
+  mayBeRated: z.boolean().describe('The caller has dealt with them since last rating them.'),
+  shownPhone: z.string().nullable().describe('Only if they chose to show it.'),
+});
+export type Trader = z.infer<typeof Trader>;
+
 export const User = Person.extend({
   authSubject: z.string(),
   phone: z.string().nullable(),
+  showsPhone: z.boolean(),
   email: z.string().nullable(),
   language: z.enum(LANGUAGES),
   role: z.enum(['user', 'moderator']),
@@ -37,6 +46,7 @@ export const FirstProfile = z.object({
 });
 
 export const ProfileChanges = FirstProfile.partial().extend({
+  showsPhone: z.boolean().optional(),
   avatarUrl: blankable(PhotoUrl),
   language: z.enum(LANGUAGES).optional(),
 });
@@ -63,6 +73,6 @@ export const userRoutes = {
     path: '/users/:id',
     access: 'anyone',
     summary: "A seller's public profile",
-    output: Person,
+    output: Trader,
   },
 } as const satisfies RouteTable;

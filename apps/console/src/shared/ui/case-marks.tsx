@@ -1,5 +1,6 @@
 import type { Case } from '@qaris/contract';
 import type { ReportTarget } from '@qaris/market';
+import { Star } from 'lucide-react';
 import { MessageSquare, Truck, UserRound, Zap, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { caseTitle, personName, useT } from '../i18n';
@@ -11,6 +12,7 @@ const TARGET_ICONS: Record<ReportTarget, LucideIcon> = {
   user: UserRound,
   message: MessageSquare,
   request: Zap,
+  rating: Star,
 };
 
 const STATUS_TONES = {

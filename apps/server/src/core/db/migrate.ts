@@ -1,10 +1,11 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { CITIES } from '@qaris/market';
 import { Migrator, sql, type Migration } from 'kysely';
 import { MIGRATIONS_FOLDER } from '../../paths';
 import { migrateJobQueue } from '../job-runner';
 import { reasonOf, SetupError } from '../startup';
-import { connectDatabase } from './database';
+import { connectDatabase, type Database } from './database';
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const files = await readdir(MIGRATIONS_FOLDER);
@@ -21,6 +22,16 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return Object.fromEntries(migrations);
 }
 
+function copyCities(db: Database): Promise<unknown> {
+  return db
+    .insertInto('cities')
+    .values(CITIES.map(({ id, lat, lng }) => ({ id, lat, lng })))
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet({ lat: sql`excluded.lat`, lng: sql`excluded.lng` }),
+    )
+    .execute();
+}
+
 /** Brings the database up to date, and returns the names of the migrations that it applied. */
 export async function migrate(url: string): Promise<string[]> {
   // Its own connections, since building an index can take longer than any request may.
@@ -35,6 +46,7 @@ export async function migrate(url: string): Promise<string[]> {
         provider: { getMigrations },
       }).migrateToLatest();
       if (error) throw new SetupError(`The database could not be migrated: ${reasonOf(error)}.`);
+      await copyCities(db);
       return results.map(({ migrationName }) => migrationName);
     });
   } finally {

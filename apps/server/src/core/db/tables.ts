@@ -1,5 +1,6 @@
 import type {
   Commission,
+  ListingFilters,
   ModerationAction,
   Notification,
   NotificationType,
@@ -39,6 +40,7 @@ export interface Tables {
     id: Generated<string>;
     phone: string | null;
     email: string | null;
+    showsPhone: Generated<boolean>;
     displayName: Generated<string>;
     city: string | null;
     avatarId: string | null;
@@ -268,5 +270,37 @@ export interface Tables {
     commissionIds: string[];
   };
   appVersions: { platform: Platform; latest: string; minimum: string };
+  mutedNotifications: { userId: string; type: NotificationType };
+  /** Its other columns are the criteria of `modules/listings/filters.ts`. */
+  savedSearches: {
+    id: Generated<string>;
+    userId: string;
+    filters: ListingFilters;
+    createdAt: Instant;
+  };
+  cities: { id: string; lat: number; lng: number };
+  trips: {
+    id: Generated<string>;
+    seq: GeneratedAlways<BigInteger>;
+    driverId: string;
+    originCity: string;
+    destination: string;
+    day: string;
+    tons: number;
+    tempClass: TempClass;
+  };
+  ratings: {
+    id: Generated<string>;
+    seq: Generated<BigInteger>;
+    ratedId: string;
+    raterId: string;
+    raterStatus: User['status'];
+    mayRate: Generated<boolean>;
+    stars: number | null;
+    comment: string | null;
+    isHidden: Generated<boolean>;
+    isCounted: GeneratedAlways<boolean>;
+    ratedAt: Instant | null;
+  };
   categoryCounts: { categoryId: CategoryId; activeCount: number };
 }

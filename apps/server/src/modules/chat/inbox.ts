@@ -1,6 +1,7 @@
-import type { Conversation, Page, PageQuery } from '@qaris/contract';
+import type { Conversation, Page, PageQuery, Person } from '@qaris/contract';
 import type { Clock } from '../../core/clock';
 import type { Database, Tx } from '../../core/db/database';
+import { mapPage, newestFirst } from '../../core/db/paging';
 import { found, Refusal } from '../../core/refusal';
 import type { Catalogue } from '../listings/catalogue';
 import type { MediaLinks } from '../media/links';
@@ -25,6 +26,22 @@ export class Inbox {
   async get(userId: string, id: string): Promise<Conversation> {
     const row = found(await repository.findConversation(this.db, userId, id));
     return (await this.complete(userId, [row]))[0]!;
+  }
+
+  async enquirers(ownerId: string, listingId: string, paging: PageQuery): Promise<Page<Person>> {
+    return mapPage(
+      await newestFirst(repository.enquirersOf(this.db, ownerId, listingId), 'inboxSeq', paging),
+      (row) => toPerson(row, this.links),
+    );
+  }
+
+  async hasEnquired(tx: Tx, ownerId: string, listingId: string, userId: string): Promise<boolean> {
+    return (
+      (await repository
+        .enquirersOf(tx, ownerId, listingId)
+        .where('visitorId', '=', userId)
+        .executeTakeFirst()) !== undefined
+    );
   }
 
   async openAboutListing(userId: string, listingId: string): Promise<Conversation> {

@@ -5,7 +5,7 @@ import type { Db, Tx } from '../../core/db/database';
 import { newestFirst } from '../../core/db/paging';
 import type { Tables } from '../../core/db/tables';
 import { PERSON_COLUMNS, type PersonRow } from '../users/person';
-import { noBlockBetween } from '../visibility/conditions';
+import { noBlockBetween, personVisibleTo } from '../visibility/conditions';
 import { requestBrief } from '../visibility/subjects';
 import type { MessageRow } from './messages';
 
@@ -128,6 +128,22 @@ export async function ensureConversation(
     )
     .execute();
   return created.id;
+}
+
+export function enquirersOf(
+  db: Db,
+  ownerId: string,
+  listingId: string,
+): SelectQueryBuilder<Tables, 'conversations' | 'conversationMembers' | 'users', PersonRow> {
+  return db
+    .selectFrom('conversations')
+    .innerJoin('conversationMembers', 'conversationId', 'conversations.id')
+    .innerJoin('users', 'users.id', 'visitorId')
+    .select(PERSON_COLUMNS)
+    .where((eb) => eb.and({ listingId, userId: ownerId }))
+    .where('visitorId', '<>', ownerId)
+    .where('receivedSeq', '>', 0)
+    .where(personVisibleTo(ownerId));
 }
 
 export function findMessages(

@@ -8,6 +8,7 @@ export function chatHandlers(chat: Chat, inbox: Inbox): Handlers<typeof chatRout
   return {
     openConversation: ({ viewer, body }) => inbox.openAboutListing(viewer.id, body.listingId),
     listConversations: ({ viewer, query }) => inbox.list(viewer.id, query),
+    listEnquirers: ({ viewer, id, query }) => inbox.enquirers(viewer.id, id, query),
     getConversation: ({ viewer, id }) => inbox.get(viewer.id, id),
     listMessages: ({ viewer, id, query }) => chat.history(viewer.id, id, query),
     markRead: ({ viewer, id, body }) => chat.markRead(viewer.id, id, body.seq),

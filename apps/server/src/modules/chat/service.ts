@@ -116,10 +116,11 @@ export class Chat {
 
   private announce(
     message: Message,
-    { recipientId, senderName, listingTitle, request }: Stored,
+    { recipientId, isNotified, senderName, listingTitle, request }: Stored,
   ): void {
     const { id, conversationId, senderId, createdAt } = message;
     this.realtime.tell([senderId, recipientId], 'message:new', message);
+    if (!isNotified) return;
     this.realtime.tell([recipientId], 'notification:new', {
       id,
       type: 'message',

@@ -25,6 +25,7 @@ interface Input {
 
 export interface Stored extends MessageRow, Pick<Notification, 'listingTitle' | 'request'> {
   recipientId: string;
+  isNotified: boolean;
   senderName: string;
 }
 
@@ -63,7 +64,7 @@ export const storeMessage = prepared((_, input: Slots<Input>) => {
       ${upsertMessageNotice(sql`(select * from inboxes where user_id <> ${senderId})`, input)}
     )
     select message.id, conversation_id, message.seq, sender_id, client_id, text, image_id, is_hidden, message.created_at,
-      recipient.user_id as recipient_id,
+      recipient.user_id as recipient_id, exists(table notice) as is_notified,
       (select display_name from users where id = ${senderId}) as sender_name,
       ${listingTitle(null, 'numbered.listingId')} as listing_title,
       ${requestBrief(null, 'numbered.requestId')} as request

@@ -2,9 +2,8 @@ import type { Commission, Page, PageQuery } from '@qaris/contract';
 import { commissionOn, type Money } from '@qaris/market';
 import type { Clock } from '../../core/clock';
 import type { Database, Db, Tx } from '../../core/db/database';
-import { found, invalid, Refusal } from '../../core/refusal';
+import { found, Refusal } from '../../core/refusal';
 import type { Catalogue } from '../listings/catalogue';
-import type { Listings } from '../listings/service';
 import type { Notifications } from '../notifications/service';
 import type { Reconciler } from './reconciler';
 import * as repository from './repository';
@@ -18,31 +17,20 @@ export class Commissions {
     private readonly clock: Clock,
     private readonly notifications: Notifications,
     private readonly catalogue: Catalogue,
-    private readonly listings: Listings,
     private readonly reconciler: Reconciler,
   ) {}
 
-  async closeDeal(sellerId: string, listingId: string, amount?: Money | null): Promise<Commission> {
-    const id = await this.db.transact(async (tx) => {
-      const { priceSar } = await this.listings.changeOwnStatus(tx, sellerId, listingId, 'close');
-      const dealAmountSar = amount ?? priceSar;
-      if (!dealAmountSar) throw invalid({ dealAmountSar: 'required' });
-
-      const created = await repository.insertCommission(tx, {
-        listingId,
-        sellerId,
-        dealAmountSar,
-        amountSar: commissionOn(dealAmountSar),
-        createdAt: this.clock.now(),
-      });
-      await this.notifications.tell(tx, [sellerId], {
-        type: 'commission_due',
-        refId: created.id,
-        listingId,
-      });
-      return created.id;
+  /** Returns the commission's id. */
+  async charge(tx: Tx, sellerId: string, listingId: string, dealAmountSar: Money): Promise<string> {
+    const { id } = await repository.insertCommission(tx, {
+      listingId,
+      sellerId,
+      dealAmountSar,
+      amountSar: commissionOn(dealAmountSar),
+      createdAt: this.clock.now(),
     });
-    return this.get(sellerId, id);
+    await this.notifications.tell(tx, [sellerId], { type: 'commission_due', refId: id, listingId });
+    return id;
   }
 
   async correct(sellerId: string, commissionId: string, dealAmountSar: Money): Promise<Commission> {

@@ -8,10 +8,8 @@ export function dealHandlers(
   commissions: Commissions,
   checkouts: Checkouts,
   reconciler: Reconciler,
-): Handlers<typeof dealRoutes> {
+): Handlers<Omit<typeof dealRoutes, 'closeListing'>> {
   return {
-    closeListing: ({ viewer, id, body }) =>
-      commissions.closeDeal(viewer.id, id, body.dealAmountSar),
     listCommissions: ({ viewer, query }) => commissions.list(viewer.id, query),
     getCommission: ({ viewer, id }) => commissions.get(viewer.id, id),
     correctCommission: ({ viewer, id, body }) =>

@@ -6,7 +6,6 @@ import type { Database, Db } from '../../core/db/database';
 import { mapPage, newestFirst } from '../../core/db/paging';
 import { Refusal } from '../../core/refusal';
 import type { MediaLinks } from '../media/links';
-import type { Notifications } from '../notifications/service';
 import { PERSON_COLUMNS, toPerson } from '../users/person';
 import type { Users } from '../users/service';
 import { listedFor, personVisibleTo } from '../visibility/conditions';
@@ -19,7 +18,6 @@ export class Follows {
     private readonly clock: Clock,
     private readonly links: MediaLinks,
     private readonly users: Users,
-    private readonly notifications: Notifications,
   ) {}
 
   async ids(followerId: string): Promise<string[]> {
@@ -45,7 +43,7 @@ export class Follows {
 
   async add(followerId: string, sellerId: string): Promise<void> {
     if (followerId === sellerId) throw new Refusal('own_content');
-    await this.users.person(followerId, sellerId);
+    await this.users.trader(followerId, sellerId);
     if ((await this.ids(followerId)).length >= MOST_FOLLOWED) throw new Refusal('list_full');
     await this.db
       .insertInto('follows')
@@ -73,23 +71,5 @@ export class Follows {
       .orderBy(sql`count(*) desc, max(listings.seq) desc`)
       .executeTakeFirst();
     return top?.categoryId ?? null;
-  }
-
-  tellFollowers(listingId: string, sellerId: string): Promise<void> {
-    return this.db.transact((tx) => {
-      const followers = tx
-        .selectFrom('follows')
-        .innerJoin('listings', 'ownerId', 'sellerId')
-        .select('followerId')
-        .where('listings.id', '=', listingId)
-        .whereRef('follows.createdAt', '<=', 'listings.createdAt')
-        .where(listedFor(null));
-      return this.notifications.tellOnce(tx, followers, {
-        type: 'followed_post',
-        refId: listingId,
-        listingId,
-        actorId: sellerId,
-      });
-    });
   }
 }

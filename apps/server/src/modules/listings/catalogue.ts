@@ -3,16 +3,20 @@ import type {
   Listing,
   ListingCard,
   ListingSearch,
+  OwnListing,
   OwnListingsQuery,
   Page,
+  PriceGuide,
+  PriceGuideQuery,
 } from '@qaris/contract';
 import { CATEGORIES, CATEGORY_IDS } from '@qaris/market';
 import type { Database } from '../../core/db/database';
 import { mapPage } from '../../core/db/paging';
 import { found } from '../../core/refusal';
 import type { MediaLinks } from '../media/links';
-import { toPerson } from '../users/person';
+import { toTrader } from '../users/person';
 import { toCard } from './cards';
+import { priceGuide } from './price-guide';
 import * as repository from './repository';
 import { searchListings } from './search';
 
@@ -41,7 +45,11 @@ export class Catalogue {
     );
   }
 
-  async own(ownerId: string, query: OwnListingsQuery): Promise<Page<ListingCard>> {
+  priceGuide(viewerId: string | null, like: PriceGuideQuery): Promise<PriceGuide | null> {
+    return priceGuide(this.db, viewerId, like);
+  }
+
+  async own(ownerId: string, query: OwnListingsQuery): Promise<Page<OwnListing>> {
     return mapPage(await repository.findOwn(this.db, ownerId, query), (row) =>
       toCard(row, this.links),
     );
@@ -61,7 +69,7 @@ export class Catalogue {
     return {
       ...toCard(row, this.links),
       photos: row.photoIds.map((photoId) => this.links.lasting(photoId).url),
-      seller: toPerson(row, this.links),
+      seller: toTrader(row, this.links),
     };
   }
 }

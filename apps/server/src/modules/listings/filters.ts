@@ -8,27 +8,27 @@ import {
 } from '@qaris/market';
 import { sql, type RawBuilder } from 'kysely';
 
-type Criterion =
-  | 'category'
-  | 'city'
-  | 'type'
-  | 'dealKind'
-  | 'ratePeriod'
-  | 'sellerId'
-  | 'make'
-  | 'minYear'
-  | 'maxYear'
-  | 'minTons'
-  | 'maxTons'
-  | 'warmestTemp'
-  | 'minHalalas'
-  | 'maxHalalas'
-  | 'words';
+export const CRITERIA = [
+  'category',
+  'city',
+  'type',
+  'dealKind',
+  'ratePeriod',
+  'sellerId',
+  'make',
+  'minYear',
+  'maxYear',
+  'minTons',
+  'maxTons',
+  'warmestTemp',
+  'minHalalas',
+  'maxHalalas',
+  'words',
+] as const;
+type Criterion = (typeof CRITERIA)[number];
 
 /** Filters as the database compares them. One that is not set is null. */
 export type Criteria = Record<Criterion, string | number | null>;
-
-type Values = Record<Criterion, RawBuilder<unknown>>;
 
 export function criteriaOf(filters: ListingFilters): Criteria {
   const { minPrice, maxPrice } = filters;
@@ -55,31 +55,31 @@ export function criteriaOf(filters: ListingFilters): Criteria {
 
 /** The condition that each criterion puts on a row of `listings`. */
 export function conditionsFor(
-  values: Values,
+  valueOf: (criterion: Criterion) => RawBuilder<unknown>,
   priceIndex: 'cheap' | 'dear' = 'dear',
 ): Record<keyof Criteria, RawBuilder<boolean>> {
   // Said in terms of the sort's own column, a price range narrows the walk along its index.
   const byCheapness = priceIndex === 'cheap';
   return {
-    category: sql`listings.category_id = ${values.category}`,
-    city: sql`listings.city = ${values.city}`,
-    type: sql`listings.type = ${values.type}`,
-    dealKind: sql`listings.deal_kind = ${values.dealKind}`,
-    ratePeriod: sql`listings.rate_period = ${values.ratePeriod}`,
-    sellerId: sql`listings.owner_id = ${values.sellerId} and listings.status = 'active'`,
-    make: sql`listings.make_key = ${values.make}`,
-    minYear: sql`listings.year >= ${values.minYear}`,
-    maxYear: sql`listings.year <= ${values.maxYear}`,
-    minTons: sql`listings.capacity_tons >= ${values.minTons}`,
-    maxTons: sql`listings.capacity_tons <= ${values.maxTons}`,
-    warmestTemp: sql`listings.lowest_temp <= ${values.warmestTemp}`,
+    category: sql`listings.category_id = ${valueOf('category')}`,
+    city: sql`listings.city = ${valueOf('city')}`,
+    type: sql`listings.type = ${valueOf('type')}`,
+    dealKind: sql`listings.deal_kind = ${valueOf('dealKind')}`,
+    ratePeriod: sql`listings.rate_period = ${valueOf('ratePeriod')}`,
+    sellerId: sql`listings.owner_id = ${valueOf('sellerId')} and listings.status = 'active'`,
+    make: sql`listings.make_key = ${valueOf('make')}`,
+    minYear: sql`listings.year >= ${valueOf('minYear')}`,
+    maxYear: sql`listings.year <= ${valueOf('maxYear')}`,
+    minTons: sql`listings.capacity_tons >= ${valueOf('minTons')}`,
+    maxTons: sql`listings.capacity_tons <= ${valueOf('maxTons')}`,
+    warmestTemp: sql`listings.lowest_temp <= ${valueOf('warmestTemp')}`,
     minHalalas: byCheapness
-      ? sql`listings.cheap_rank <= -${values.minHalalas}::bigint`
-      : sql`listings.dear_rank >= ${values.minHalalas}`,
+      ? sql`listings.cheap_rank <= -${valueOf('minHalalas')}::bigint`
+      : sql`listings.dear_rank >= ${valueOf('minHalalas')}`,
     maxHalalas: byCheapness
-      ? sql`listings.cheap_rank >= -${values.maxHalalas}::bigint`
-      : sql`listings.dear_rank <= ${values.maxHalalas}`,
-    words: sql`listings.words @@ ${values.words}::tsquery`,
+      ? sql`listings.cheap_rank >= -${valueOf('maxHalalas')}::bigint`
+      : sql`listings.dear_rank <= ${valueOf('maxHalalas')}`,
+    words: sql`listings.words @@ ${valueOf('words')}::tsquery`,
   };
 }
 

@@ -1,11 +1,11 @@
-import type { ListingInput, OwnListingsQuery, Page } from '@qaris/contract';
+import type { ListingInput, OwnListing, OwnListingsQuery, Page } from '@qaris/contract';
 import { listingWords, makeKey, type ListingStatus, type Money } from '@qaris/market';
 import { sql, type Insertable, type Selectable, type Updateable, type UpdateObject } from 'kysely';
 import type { Db, Tx } from '../../core/db/database';
 import { newestFirst } from '../../core/db/paging';
 import { prepared, type Slots } from '../../core/db/prepared';
 import type { Tables } from '../../core/db/tables';
-import { PERSON_COLUMNS } from '../users/person';
+import { traderColumns } from '../users/person';
 import { readableBy } from '../visibility/conditions';
 import { CARD_COLUMNS, type CardRow } from './cards';
 
@@ -98,7 +98,7 @@ export const findListing = prepared(
       .innerJoin('users', 'users.id', 'listings.ownerId')
       .select([
         ...CARD_COLUMNS,
-        ...PERSON_COLUMNS,
+        ...traderColumns(viewerId),
         'description',
         'cargoType',
         'photoIds',
@@ -116,8 +116,23 @@ export const findCounts = prepared((db) =>
   db.selectFrom('categoryCounts').select(['categoryId', 'activeCount']),
 );
 
-export function findOwn(db: Db, ownerId: string, query: OwnListingsQuery): Promise<Page<CardRow>> {
-  const own = db.selectFrom('listings').select(CARD_COLUMNS).where('ownerId', '=', ownerId);
+export function findOwn(
+  db: Db,
+  ownerId: string,
+  query: OwnListingsQuery,
+): Promise<Page<CardRow & Pick<OwnListing, 'saveCount' | 'chatCount'>>> {
+  const own = db
+    .selectFrom('listings')
+    .select([
+      ...CARD_COLUMNS,
+      sql<number>`(select count(*)::int from favorites where listing_id = listings.id)`.as(
+        'saveCount',
+      ),
+      sql<number>`(select count(*)::int from conversations where listing_id = listings.id and last_seq > 0)`.as(
+        'chatCount',
+      ),
+    ])
+    .where('ownerId', '=', ownerId);
   const { status } = query;
   return newestFirst(
     status ? own.where('status', '=', status) : own.where('status', '<>', 'deleted'),

@@ -6,7 +6,7 @@ import { descending, positionBy, sliceOf, toPage, type Positioned } from '../../
 import { prepared, type Slots, type Statement } from '../../core/db/prepared';
 import { listedFor } from '../visibility/conditions';
 import { CARD_COLUMNS, type CardRow } from './cards';
-import { conditionsFor, criteriaOf, type Criteria } from './filters';
+import { conditionsFor, CRITERIA, criteriaOf, type Criteria } from './filters';
 
 const SORT_KEYS: Record<ListingSort, string[]> = {
   newest: ['seq'],
@@ -55,9 +55,7 @@ export async function searchListings(
     afterSeq: after?.at(-1),
     offset,
   };
-  const used = (Object.keys(criteria) as (keyof Criteria)[]).filter(
-    (name) => criteria[name] !== null,
-  );
+  const used = CRITERIA.filter((name) => criteria[name] !== null);
   const start = after ? 'cursor' : offset > 0 ? 'offset' : 'top';
 
   const run = (wordsAmong: Shape['wordsAmong']): Promise<Row[]> => {
@@ -101,7 +99,10 @@ function matches(
   keys: RawBuilder<unknown>,
   order: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
-  const conditions = conditionsFor(slots, shape.sort === 'price_asc' ? 'cheap' : 'dear');
+  const conditions = conditionsFor(
+    (name) => slots[name],
+    shape.sort === 'price_asc' ? 'cheap' : 'dear',
+  );
   const cursor =
     shape.sort === 'newest' ? slots.afterSeq : sql`${slots.afterRank}, ${slots.afterSeq}`;
   const filters = sql.join(

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { ListingInput, type ListingChanges } from '@qaris/contract';
-import { canChangeStatus, fitToCategory, STATUS_CHANGES, type ListingAction } from '@qaris/market';
+import {
+  canChangeStatus,
+  fitToCategory,
+  STATUS_CHANGES,
+  toHalalas,
+  type ListingAction,
+} from '@qaris/market';
 import { sql } from 'kysely';
 import type { Clock } from '../../core/clock';
 import type { Database, Tx } from '../../core/db/database';
@@ -48,7 +54,7 @@ export class Listings {
         createdAt: now,
         updatedAt: now,
       });
-      await queueJob(tx, 'tellFollowers', { listingId: id, ownerId });
+      await queueJob(tx, 'announceListing', { listingId: id, ownerId });
       return id;
     });
   }
@@ -62,7 +68,10 @@ export class Listings {
         dealKind: changes.dealKind ?? (changes.ratePeriod ? 'rent' : stored.dealKind),
         photos: stored.photoIds.map((photoId) => this.media.links.lasting(photoId).url),
       });
-      await this.rewrite(tx, ownerId, id, parseInput(ListingInput, { ...kept, ...changes }));
+      const edited = parseInput(ListingInput, { ...kept, ...changes });
+      await this.rewrite(tx, ownerId, id, edited);
+      if (isCheaper(edited, stored))
+        await queueJob(tx, 'announcePriceDrop', { listingId: id, ownerId });
     });
   }
 
@@ -137,4 +146,13 @@ export class Listings {
   private setPhotos(tx: Tx, ownerId: string, recordId: string, urls: string[]): Promise<string[]> {
     return this.media.setPhotos(tx, { recordId, ownerId, urls, isPublic: true, field: 'photos' });
   }
+}
+
+function isCheaper({ priceSar, ratePeriod }: ListingInput, before: repository.ListingRow): boolean {
+  return (
+    priceSar !== null &&
+    before.priceSar !== null &&
+    ratePeriod === before.ratePeriod &&
+    toHalalas(priceSar) < toHalalas(before.priceSar)
+  );
 }

@@ -7,6 +7,7 @@ import type { Chat } from '../chat/service';
 import type { Listings } from '../listings/service';
 import type { Media } from '../media/service';
 import type { Notifications } from '../notifications/service';
+import type { Ratings } from '../ratings/service';
 import type { Requests } from '../requests/service';
 import type { Users } from '../users/service';
 import { ACTION_RULES } from './actions';
@@ -19,6 +20,7 @@ interface Targets {
   listings: Listings;
   chat: Chat;
   requests: Requests;
+  ratings: Ratings;
 }
 
 export class Decisions {
@@ -94,10 +96,11 @@ export class Decisions {
     { targetType, targetId: id, ownerId }: repository.CaseRow,
     reason: string | null,
   ): Promise<void> {
-    const { listings, chat, requests } = this.targets;
+    const { listings, chat, requests, ratings } = this.targets;
     const isHidden = reason !== null;
     if (targetType === 'listing')
       await (isHidden ? listings.hide(tx, id, reason) : listings.unhide(tx, id));
+    if (targetType === 'rating') await ratings.setHidden(tx, id, isHidden);
     if (targetType === 'message') await chat.setHidden(tx, id, isHidden);
     if (targetType === 'request' && ownerId)
       await requests.change(tx, { id, ownerId }, { isHidden });

@@ -93,6 +93,21 @@ export const GATHER: Record<
     };
   },
 
+  async rating(db, id) {
+    const { raterId, stars, comment } = found(
+      await db
+        .selectFrom('ratings')
+        .selectAll()
+        .where((eb) => eb.and({ id, isCounted: true }))
+        .executeTakeFirst(),
+    );
+    return {
+      ownerId: raterId,
+      refId: raterId,
+      snapshot: { ...BLANK, text: lines('★'.repeat(stars!), comment) },
+    };
+  },
+
   async message(db, id, reporterId) {
     const { conversationId, seq, senderId, text } = found(
       await db

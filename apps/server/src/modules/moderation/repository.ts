@@ -76,6 +76,7 @@ export async function findSituation(db: Db, { targetId, ownerId }: CaseRow): Pro
         (select status = 'hidden' from listings where id = ${targetId} and status <> 'deleted'),
         (select is_hidden from messages where id = ${targetId}),
         (select is_hidden from requests where id = ${targetId}),
+        (select is_hidden from ratings where id = ${targetId}),
         (select false from users where id = ${targetId})
       ) when true then 'hidden' when false then 'visible' else 'deleted' end as target_state`.execute(
     db,

@@ -19,6 +19,10 @@ export interface Notice {
 /** A query whose one column holds user ids. */
 export type Readers = Expression<unknown>;
 
+function wants(userColumn: string, type: NotificationType): RawBuilder<boolean> {
+  return sql`not exists(select from muted_notifications as muted where muted.user_id = ${sql.ref(userColumn)} and muted.type = ${type})`;
+}
+
 /** Returns the ids of those who were told. */
 export async function insertFor(
   tx: Tx,
@@ -29,7 +33,7 @@ export async function insertFor(
     insert into notifications (user_id, ${sql.join(Object.keys(notice).map((column) => sql.ref(column)))})
     select reader_id, ${sql.join(Object.values(notice))}
     from ${readers} as readers (reader_id)
-    where ${noBlockBetween(notice.actorId ?? null, 'readerId')}
+    where ${noBlockBetween(notice.actorId ?? null, 'readerId')} and ${wants('readerId', notice.type)}
     returning user_id`.execute(tx);
   return rows.map(({ userId }) => userId);
 }
@@ -47,8 +51,10 @@ export function upsertMessageNotice(
   return sql`
     insert into notifications (user_id, listing_id, id, type, ref_id, actor_id, created_at)
     select readers.*, ${id}, 'message', ${conversationId}, ${senderId}, ${now} from ${readers} as readers
+    where ${wants('readers.userId', 'message')}
     on conflict (user_id, ref_id) where type = 'message' and not read
-    do update set id = excluded.id, seq = excluded.seq, created_at = excluded.created_at`;
+    do update set id = excluded.id, seq = excluded.seq, created_at = excluded.created_at
+    returning id`;
 }
 
 function shownTo(
@@ -88,17 +94,21 @@ export function findRecent(db: Db, userId: string, id: string): Promise<Notifica
     .executeTakeFirst();
 }
 
-export async function hasTold(
-  db: Db,
-  { type, refId, actorId }: Notice & { actorId: string },
-): Promise<boolean> {
-  const told = db
-    .selectFrom('notifications')
-    .select('id')
-    .where('actorId', '=', actorId)
-    .where('refId', '=', refId)
-    .where('type', '=', type);
-  return (await told.limit(1).executeTakeFirst()) !== undefined;
+export async function findMuted(db: Db, userId: string): Promise<NotificationType[]> {
+  return (
+    await db.selectFrom('mutedNotifications').select('type').where('userId', '=', userId).execute()
+  ).map(({ type }) => type);
+}
+
+export async function replaceMuted(
+  tx: Tx,
+  userId: string,
+  types: NotificationType[],
+): Promise<void> {
+  await tx.deleteFrom('mutedNotifications').where('userId', '=', userId).execute();
+  await sql`insert into muted_notifications (user_id, type) select ${userId}, unnest(${types}::text[]) on conflict do nothing`.execute(
+    tx,
+  );
 }
 
 export async function markRead(

@@ -9,6 +9,8 @@ export function notificationHandlers(
     listNotifications: ({ viewer, query }) => notifications.list(viewer.id, query),
     readNotification: ({ viewer, id }) => notifications.markRead(viewer.id, { id }),
     readAllNotifications: ({ viewer }) => notifications.markRead(viewer.id, {}),
+    getMuted: async ({ viewer }) => ({ types: await notifications.muted(viewer.id) }),
+    setMuted: ({ viewer, body }) => notifications.mute(viewer.id, body.types).then(() => body),
     getBadges: ({ viewer }) => notifications.badges(viewer.id),
   };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Badges, Notification, Page, PageQuery } from '@qaris/contract';
+import type { Badges, Notification, NotificationType, Page, PageQuery } from '@qaris/contract';
 import { DAY, later } from '@qaris/market';
 import { sql } from 'kysely';
 import type { Clock } from '../../core/clock';
@@ -35,13 +35,12 @@ export class Notifications {
     return userIds;
   }
 
-  /** The same for a job, which may run a second time. */
-  async tellOnce(
-    tx: Tx,
-    readers: repository.Readers,
-    notice: repository.Notice & { actorId: string },
-  ): Promise<void> {
-    if (!(await repository.hasTold(tx, notice))) await this.tell(tx, readers, notice);
+  muted(userId: string): Promise<NotificationType[]> {
+    return repository.findMuted(this.db, userId);
+  }
+
+  mute(userId: string, types: NotificationType[]): Promise<void> {
+    return this.db.transact((tx) => repository.replaceMuted(tx, userId, types));
   }
 
   list(userId: string, paging: PageQuery): Promise<Page<Notification>> {

@@ -67,11 +67,15 @@ export class Board {
   }
 
   async get(viewerId: string, id: string): Promise<QuickRequest> {
+    return found((await this.byId(viewerId, [id]))[0]);
+  }
+
+  async byId(viewerId: string, ids: string[]): Promise<QuickRequest[]> {
     const { point } = await this.providers.whereabouts(this.db, viewerId);
-    return this.toRequest(
-      found(await this.visible(viewerId, point).where('requests.id', '=', id).executeTakeFirst()),
-      viewerId,
-    );
+    const rows = await this.visible(viewerId, point)
+      .where(sql<boolean>`requests.id = any(${ids})`)
+      .execute();
+    return rows.map((row) => this.toRequest(row, viewerId));
   }
 
   private visible(

@@ -1,14 +1,10 @@
-import { CITIES, REQUEST_KINDS } from '@qaris/market';
+import { REQUEST_KINDS } from '@qaris/market';
 import { sql, type RawBuilder } from 'kysely';
 import { personVisibleTo } from '../visibility/conditions';
 import type { RequestRow } from './repository';
 
 /** A breakdown with a pin may be far from any city, so it reaches out by distance too. */
 const REACH = { km: 150, enough: 3, lastResortKm: 400, lastResortCount: 5 };
-
-const CITY_POINTS = sql`unnest(
-  ${CITIES.map(({ id }) => id)}::text[], ${CITIES.map(({ lat }) => lat)}::float8[], ${CITIES.map(({ lng }) => lng)}::float8[]
-) as cities (id, lat, lng)`;
 
 /** The ids of those who should hear of a request, once each, nearest first. */
 export function providersFor({
@@ -34,7 +30,7 @@ export function providersFor({
         min(km_between(coalesce(base_lat, cities.lat), coalesce(base_lng, cities.lng), ${roughLat}, ${roughLng})) as km
       from places
       join users on users.id = places.user_id
-      join ${CITY_POINTS} on cities.id = places.city
+      join cities on cities.id = places.city
       left join providers on providers.user_id = users.id
       where ${reachesOut ? sql`true` : sql`places.city = ${originCity}`}
         and is_on_duty is not false and users.id <> ${ownerId} and ${personVisibleTo(ownerId)}

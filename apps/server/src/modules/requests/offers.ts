@@ -10,13 +10,14 @@ import { found, Refusal } from '../../core/refusal';
 import type { Inbox } from '../chat/inbox';
 import type { MediaLinks } from '../media/links';
 import type { Notifications } from '../notifications/service';
-import { PERSON_COLUMNS, toPerson, type PersonRow } from '../users/person';
+import type { Ratings } from '../ratings/service';
+import { toTrader, traderColumns, type TraderRow } from '../users/person';
 import { personVisibleTo, requestVisibleTo } from '../visibility/conditions';
 import type { Providers } from './providers';
 import { findResponders, lockRequest, type RequestRow } from './repository';
 import type { Requests } from './service';
 
-type Row = Selectable<Tables['offers']> & PersonRow & { isAccepted: boolean };
+type Row = Selectable<Tables['offers']> & TraderRow & { isAccepted: boolean };
 
 const DAILY_OFFERS: Quota = { name: 'offers', perDay: 300, refusal: 'daily_limit' };
 
@@ -38,7 +39,7 @@ function offersShownTo(
     .innerJoin('users', 'users.id', 'responderId')
     .selectAll('offers')
     .select([
-      ...PERSON_COLUMNS,
+      ...traderColumns(viewerId),
       sql<boolean>`accepted_id is not distinct from responder_id`.as('isAccepted'),
     ])
     .where('requestId', '=', requestId)
@@ -54,6 +55,7 @@ export class Offers {
     private readonly quotas: DailyQuotas,
     private readonly links: MediaLinks,
     private readonly notifications: Notifications,
+    private readonly ratings: Ratings,
     private readonly inbox: Inbox,
     private readonly providers: Providers,
     private readonly requests: Requests,
@@ -145,6 +147,7 @@ export class Offers {
       if (!request.isOpen) throw new Refusal('request_not_open');
 
       await this.requests.change(tx, request, { status: 'matched', acceptedId: responderId });
+      await this.ratings.recordDeal(tx, [ownerId, responderId]);
       const others = (await findResponders(tx, requestId)).filter((id) => id !== responderId);
       await this.notifications.tell(tx, [responderId], {
         type: 'offer_accepted',
@@ -171,6 +174,6 @@ export class Offers {
   }
 
   private toResponse(row: Row): RequestResponse {
-    return { ...row, responder: toPerson(row, this.links) };
+    return { ...row, responder: toTrader(row, this.links) };
   }
 }

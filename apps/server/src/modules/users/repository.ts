@@ -3,7 +3,7 @@ import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Db, Tx } from '../../core/db/database';
 import type { Tables } from '../../core/db/tables';
 import { personVisibleTo } from '../visibility/conditions';
-import { PERSON_COLUMNS, type PersonRow } from './person';
+import { traderColumns, type TraderRow } from './person';
 
 export type UserRow = Selectable<Tables['users']>;
 
@@ -11,14 +11,14 @@ export function findUser(db: Db, id: string): Promise<UserRow | undefined> {
   return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export function findPerson(
+export function findTrader(
   db: Db,
   viewerId: string | null,
   id: string,
-): Promise<PersonRow | undefined> {
+): Promise<TraderRow | undefined> {
   return db
     .selectFrom('users')
-    .select(PERSON_COLUMNS)
+    .select(traderColumns(viewerId))
     .where('id', '=', id)
     .where(personVisibleTo(viewerId))
     .executeTakeFirst();

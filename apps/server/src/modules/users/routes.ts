@@ -5,7 +5,7 @@ import type { Users } from './service';
 export function userHandlers(users: Users): Handlers<typeof userRoutes> {
   return {
     getMe: ({ viewer }) => users.get(viewer.id),
-    getPerson: ({ viewer, id }) => users.person(viewer?.id ?? null, id),
+    getPerson: ({ viewer, id }) => users.trader(viewer?.id ?? null, id),
     updateMe: ({ viewer, body }) => users.updateProfile(viewer.id, body),
   };
 }

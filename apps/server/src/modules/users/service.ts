@@ -1,4 +1,4 @@
-import type { Identity, Person, ProfileChanges, User } from '@qaris/contract';
+import type { Identity, ProfileChanges, Trader, User } from '@qaris/contract';
 import type { Language } from '@qaris/market';
 import { checkAccess } from '../../core/access';
 import type { Clock } from '../../core/clock';
@@ -6,7 +6,7 @@ import type { Database, Db, Tx } from '../../core/db/database';
 import { violates } from '../../core/db/failures';
 import { found, Refusal } from '../../core/refusal';
 import type { Media } from '../media/service';
-import { avatarUrl, toPerson } from './person';
+import { avatarUrl, toTrader } from './person';
 import * as repository from './repository';
 
 export class Users {
@@ -20,8 +20,8 @@ export class Users {
     return this.toUser(found(await repository.findUser(this.db, id)));
   }
 
-  async person(viewerId: string | null, id: string): Promise<Person> {
-    return toPerson(found(await repository.findPerson(this.db, viewerId, id)), this.media.links);
+  async trader(viewerId: string | null, id: string): Promise<Trader> {
+    return toTrader(found(await repository.findTrader(this.db, viewerId, id)), this.media.links);
   }
 
   async find(db: Db, identity: Identity): Promise<User | undefined> {

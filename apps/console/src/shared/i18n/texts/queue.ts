@@ -67,4 +67,5 @@ export const target = {
   user: { ar: 'حساب', en: 'Account' },
   message: { ar: 'رسالة', en: 'Message' },
   request: { ar: 'طلب', en: 'Request' },
+  rating: { ar: 'تقييم', en: 'Rating' },
 } as const satisfies Section<ReportTarget>;
