@@ -71,7 +71,7 @@ test('a 401 returns to the guest view, and the draft waits for its own account',
   const phone = await openPhone(owner);
   await phone.tap('Post a listing');
   await phone.openCard('Spare parts');
-  await owner.signOut();
+  await market.sql('delete from sessions where user_id = $1', owner.id);
   await phone.pickPhotos('red');
   await phone.sees('You were signed out', 'No listings yet');
 

@@ -59,6 +59,11 @@ export function AccountPage(): ReactNode {
               onPress={() => router.push('/saved')}
             />
             <MenuRow
+              icon="search"
+              label={t('savedSearch.title')}
+              onPress={() => router.push('/saved-searches')}
+            />
+            <MenuRow
               icon="flash-outline"
               label={t('provider.title')}
               onPress={() => router.push('/provider')}
@@ -76,6 +81,13 @@ export function AccountPage(): ReactNode {
           )}
           {member && (
             <MenuRow icon="ban" label={t('block.title')} onPress={() => router.push('/blocked')} />
+          )}
+          {member && (
+            <MenuRow
+              icon="notifications-outline"
+              label={t('notices.settings')}
+              onPress={() => router.push('/notification-settings')}
+            />
           )}
           <MenuRow
             icon="language"

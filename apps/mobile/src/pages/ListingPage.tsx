@@ -4,8 +4,15 @@ import { space } from '@qaris/tokens';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { HiddenNotice, ListingFacts, ListingPills, Price, useListing } from '@/entities/listing';
-import { PersonCard } from '@/entities/person';
+import {
+  HiddenNotice,
+  ListingFacts,
+  ListingPills,
+  Price,
+  PriceGuide,
+  useListing,
+} from '@/entities/listing';
+import { CallButton, PersonCard } from '@/entities/person';
 import { useUserId } from '@/entities/session';
 import { BlockAction } from '@/features/block';
 import { ChatButton } from '@/features/chat';
@@ -45,6 +52,7 @@ export function ListingPage(): ReactNode {
 function ListingScreen({ listing }: { listing: Listing }): ReactNode {
   const t = useT();
   const isOwn = useUserId() === listing.ownerId;
+  const { categoryId, dealKind, type, ratePeriod, specs } = listing;
   useCountView(isOwn ? null : listing.categoryId);
   const tools = (
     <>
@@ -81,6 +89,10 @@ function ListingScreen({ listing }: { listing: Listing }): ReactNode {
             </Text>
           </Row>
         </Column>
+        <PriceGuide
+          like={{ categoryId, dealKind, type, ratePeriod, year: specs.year, exceptId: listing.id }}
+          price={listing.priceSar}
+        />
         <ListingFacts listing={listing} />
         <Section title={t('listing.seller')}>
           <PersonCard person={listing.seller}>
@@ -93,6 +105,7 @@ function ListingScreen({ listing }: { listing: Listing }): ReactNode {
         <OwnerActions listing={listing} />
       ) : (
         <ActionBar>
+          <CallButton trader={listing.seller} />
           <ChatButton listing={listing} />
         </ActionBar>
       )}

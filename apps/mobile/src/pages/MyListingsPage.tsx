@@ -1,14 +1,14 @@
 import { OWN_LISTING_STATUSES } from '@qaris/contract';
-import { space } from '@qaris/tokens';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCommissions } from '@/entities/commission';
-import { HiddenNotice, ListingLink, useOwnListings } from '@/entities/listing';
+import { useOwnListings } from '@/entities/listing';
 import { DealCard } from '@/features/manage-listing';
 import { PostButton } from '@/features/post-listing';
 import { useRefetchOnReturn } from '@/shared/api';
 import { useT } from '@/shared/i18n';
-import { Choices, Column, PagedList, Screen } from '@/shared/ui';
+import { Choices, PagedList, Screen } from '@/shared/ui';
+import { OwnListingCard } from '@/widgets/OwnListingCard';
 
 export function MyListingsPage(): ReactNode {
   const t = useT();
@@ -36,15 +36,7 @@ function OwnListings({ status }: { status: 'active' | 'hidden' }): ReactNode {
   return (
     <PagedList
       query={useOwnListings(status)}
-      renderItem={(listing) => (
-        <ListingLink listing={listing}>
-          {status === 'hidden' && (
-            <Column style={{ padding: space.sm, paddingTop: 0 }}>
-              <HiddenNotice listing={listing} />
-            </Column>
-          )}
-        </ListingLink>
-      )}
+      renderItem={(listing) => <OwnListingCard listing={listing} />}
       empty={{
         icon: status === 'active' ? 'pricetags-outline' : 'eye-off-outline',
         title: t(`myListings.${status}Empty`),

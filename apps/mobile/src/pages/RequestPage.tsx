@@ -1,7 +1,6 @@
 import { pinOf, type QuickRequest } from '@qaris/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { PersonCard } from '@/entities/person';
 import { openInMapApp, PinViewer } from '@/entities/place';
 import {
   distanceText,
@@ -15,11 +14,14 @@ import { useMember } from '@/entities/session';
 import { BlockAction } from '@/features/block';
 import { OwnOffer, ProviderActions } from '@/features/make-offer';
 import { LatePhoto, OfferList, OwnerStatus, RequestActions } from '@/features/manage-request';
+import { RateButton } from '@/features/rate';
 import { ReportAction } from '@/features/report';
+import { FittingTrucks } from '@/features/trips';
 import { useDevice } from '@/shared/device';
 import { factLine, timeAgo, useT } from '@/shared/i18n';
 import { goBack } from '@/shared/lib/navigation';
 import { Awaiting, Body, Button, Column, Headline, MoreMenu, Notice, Screen } from '@/shared/ui';
+import { TraderCard } from '@/widgets/TraderCard';
 
 export function RequestPage(): ReactNode {
   const t = useT();
@@ -53,7 +55,11 @@ function OwnerView({ request }: { request: QuickRequest }): ReactNode {
           <RequestPills request={request} />
           <OwnerStatus request={request} />
         </Column>
-        <OfferList request={request} />
+        <OfferList
+          request={request}
+          underAccepted={(provider) => <RateButton trader={provider} />}
+        />
+        {request.type === 'transport' && <FittingTrucks requestId={request.id} />}
         <RequestFacts request={request}>
           {pin && <PinViewer pin={pin} isExact />}
           {takesPhoto && <LatePhoto requestId={request.id} />}
@@ -102,7 +108,7 @@ function ProviderView({ request }: { request: QuickRequest }): ReactNode {
             />
           )}
         </RequestFacts>
-        <PersonCard person={request.owner} />
+        <TraderCard person={request.owner} />
         <Notice text={t('request.directDeal')} />
       </Body>
       <ProviderActions request={request} offer={offer} />

@@ -1,19 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { PersonLine, usePerson } from '@/entities/person';
+import { useState, type ReactNode } from 'react';
+import { CallButton, PersonLine, usePerson } from '@/entities/person';
 import { useUserId } from '@/entities/session';
 import { BlockAction } from '@/features/block';
 import { FollowButton } from '@/features/follow';
+import { RateButton } from '@/features/rate';
 import { ReportAction } from '@/features/report';
 import { useT } from '@/shared/i18n';
 import { goHome } from '@/shared/lib/navigation';
-import { Awaiting, Card, Column, MoreMenu, Screen, Text } from '@/shared/ui';
+import { Awaiting, Card, Choices, Column, MoreMenu, Screen } from '@/shared/ui';
 import { ListingList } from '@/widgets/ListingList';
+import { RatingList } from '@/widgets/RatingList';
 
 export function SellerPage(): ReactNode {
   const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
   const isMe = useUserId() === id;
+  const [tab, setTab] = useState<'listings' | 'ratings'>('listings');
   const query = usePerson(id);
   const seller = query.data;
   if (!seller)
@@ -24,15 +27,21 @@ export function SellerPage(): ReactNode {
     );
 
   const header = (
-    <Column gap="lg">
+    <Column gap="sm">
       <Card>
         <PersonLine person={seller}>
           <FollowButton sellerId={id} />
         </PersonLine>
+        <CallButton trader={seller} isSmall />
+        <RateButton trader={seller} />
       </Card>
-      <Text role="heading" size="heading">
-        {t('saved.sellerListings')}
-      </Text>
+      <Choices
+        label={t('listing.seller')}
+        options={['listings', 'ratings']}
+        nameOf={(option) => t(option === 'listings' ? 'saved.sellerListings' : 'rating.title')}
+        value={tab}
+        onChange={setTab}
+      />
     </Column>
   );
   const tools = !isMe && (
@@ -43,11 +52,15 @@ export function SellerPage(): ReactNode {
   );
   return (
     <Screen title={t('listing.seller')} tools={tools}>
-      <ListingList
-        filters={{ sellerId: id }}
-        header={header}
-        empty={{ icon: 'pricetags-outline', title: t('saved.sellerEmpty') }}
-      />
+      {tab === 'ratings' ? (
+        <RatingList userId={id} header={header} />
+      ) : (
+        <ListingList
+          filters={{ sellerId: id }}
+          header={header}
+          empty={{ icon: 'pricetags-outline', title: t('saved.sellerEmpty') }}
+        />
+      )}
     </Screen>
   );
 }

@@ -10,6 +10,8 @@ import { goLive, useLiveEvent } from '@/shared/realtime';
 /** The queries that a notification says are out of date. */
 const CHANGED_BY: Partial<Record<NotificationType, string[]>> = {
   new_request: ['requests'],
+  return_load: ['requests'],
+  offer_accepted: ['person'],
   moderation: ['me', 'listings', 'listing'],
 };
 

@@ -10,3 +10,4 @@ export * from './ui/ListingLink';
 export * from './ui/ListingPills';
 export * from './ui/ListingRow';
 export * from './ui/Price';
+export * from './ui/PriceGuide';

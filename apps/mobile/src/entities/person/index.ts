@@ -1,3 +1,4 @@
 export * from './api/queries';
+export * from './ui/CallButton';
 export * from './ui/PersonCard';
 export * from './ui/PersonLine';

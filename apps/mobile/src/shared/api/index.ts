@@ -6,3 +6,4 @@ export * from './offline-copy';
 export * from './paged-query';
 export * from './query-client';
 export * from './use-refetch-on-return';
+export * from './use-server-settings';

@@ -1,4 +1,5 @@
 export * from './fields';
+export * from './FormDay';
 export * from './number-fields';
 export * from './schema-form';
 export * from './use-ask-before-leaving';

@@ -3,6 +3,7 @@ import type {
   Listing,
   ListingCard,
   ListingFilters,
+  OwnListing,
   OwnListingStatus,
 } from '@qaris/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -17,7 +18,7 @@ export function useListings(filters: ListingFilters): PagedQuery<ListingCard> {
   );
 }
 
-export function useOwnListings(status: OwnListingStatus): PagedQuery<ListingCard> {
+export function useOwnListings(status: OwnListingStatus): PagedQuery<OwnListing> {
   return usePagedQuery(
     ['listings', 'own', status],
     (cursor) => api.listOwnListings({ query: { status, cursor } }),

@@ -8,8 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { api, queryClient, usePagedQuery, type PagedQuery } from '@/shared/api';
 
-export const REQUEST_LISTS = ['nearby', 'mine', 'answered'] as const;
-export type RequestList = (typeof REQUEST_LISTS)[number];
+export type RequestList = 'nearby' | 'mine' | 'answered';
 export type BoardFilters = Pick<BoardQuery, 'type' | 'city'>;
 
 export function useRequests(list: RequestList, filters: BoardFilters): PagedQuery<QuickRequest> {

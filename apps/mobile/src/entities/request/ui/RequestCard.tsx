@@ -9,9 +9,11 @@ import { RequestPills } from './RequestPills';
 export function RequestCard({
   request,
   isOwn,
+  children,
 }: {
   request: QuickRequest;
   isOwn: boolean;
+  children?: ReactNode;
 }): ReactNode {
   const t = useT();
   const { originCity, destination, pickupDate, tons, cargo, note, distanceKm, responseCount } =
@@ -53,6 +55,7 @@ export function RequestCard({
         </Text>
         <Icon name="chevron-forward" size={16} ink="brand" />
       </Row>
+      {children}
     </Card>
   );
 }

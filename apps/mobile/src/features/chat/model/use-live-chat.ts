@@ -15,7 +15,7 @@ export function useLiveChat(myId: string): void {
   });
   useLiveEvent('message:new', (message) => {
     outbox.settle(message);
-    refresh('conversations');
+    refresh('conversations', 'badges');
   });
   useLiveEvent('conversation:changed', ({ conversationId }) => {
     useLiveMessages.setState({ [conversationId]: undefined });

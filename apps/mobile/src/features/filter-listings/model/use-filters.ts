@@ -1,4 +1,4 @@
-import { ListingFilters } from '@qaris/contract';
+import { ListingFilters, onlySet } from '@qaris/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 
@@ -7,10 +7,6 @@ export type ChangeFilters = (changes: ListingFilters) => void;
 export const NO_FILTERS: ListingFilters = Object.fromEntries(
   Object.keys(ListingFilters.shape).map((name) => [name, null]),
 );
-
-function onlySet(filters: ListingFilters): ListingFilters {
-  return Object.fromEntries(Object.entries(filters).filter(([, value]) => value));
-}
 
 /** The screen's filters, starting from those in the link that opened it. Null clears one. */
 export function useFilters(): [ListingFilters, ChangeFilters] {

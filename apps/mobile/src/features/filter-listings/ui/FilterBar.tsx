@@ -5,6 +5,7 @@ import { Chip, ChipRow, Choices, CitySheet, Sheet } from '@/shared/ui';
 import { filterLabels } from '../model/filter-labels';
 import type { ChangeFilters } from '../model/use-filters';
 import { FilterSheet } from './FilterSheet';
+import { AlertChip } from './saved-searches';
 
 interface Props {
   filters: ListingFilters;
@@ -69,11 +70,12 @@ export function FilterBar({
   );
 }
 
-/** The filters that are set, each of which a tap removes. */
+/** The filters that are set, each of which a tap removes, and the alert for them. */
 export function ActiveFilters({ filters, onChange }: Props): ReactNode {
   const t = useT();
   return (
     <ChipRow>
+      {Object.keys(filters).length > 0 && <AlertChip filters={filters} />}
       {filterLabels(filters).map(([name, label]) => (
         <Chip
           key={name}

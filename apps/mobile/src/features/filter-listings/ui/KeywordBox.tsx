@@ -1,4 +1,5 @@
 import { LONGEST_SEARCH } from '@qaris/contract';
+import { tidyLine } from '@qaris/market';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useT } from '@/shared/i18n';
 import { SearchBox } from '@/shared/ui';
@@ -16,7 +17,7 @@ export function KeywordBox({ initial, autoFocus, onChange }: Props): ReactNode {
   const t = useT();
   const [typed, setTyped] = useState(initial);
   useEffect(() => {
-    const pause = setTimeout(() => onChange({ q: typed.trim() }), TYPING_PAUSE_MS);
+    const pause = setTimeout(() => onChange({ q: tidyLine(typed) }), TYPING_PAUSE_MS);
     return () => clearTimeout(pause);
   }, [typed, onChange]);
   return (

@@ -24,6 +24,7 @@ interface Props {
   save: (body: { dealAmountSar: Money }) => Promise<Commission>;
   onSaved?: () => void;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 /** Takes a deal's amount, and shows the commission on it before anything is confirmed. */
@@ -34,6 +35,7 @@ export function DealSheet({
   save,
   onSaved,
   onClose,
+  children,
 }: Props): ReactNode {
   const t = useT();
   const form = useSchemaForm(DealAmount, { dealAmountSar: typedAmount(initialAmount) });
@@ -76,6 +78,7 @@ export function DealSheet({
           />
         )}
         <FormAmount name="dealAmountSar" label={t('deal.amount')} />
+        {children}
         {amount && <Totals dealAmountSar={amount} amountSar={commissionOn(amount)} />}
       </FormProvider>
     </Sheet>

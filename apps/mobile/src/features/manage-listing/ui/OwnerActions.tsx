@@ -8,7 +8,7 @@ import { api, isFailure, showFailure } from '@/shared/api';
 import { useT } from '@/shared/i18n';
 import { goBack } from '@/shared/lib/navigation';
 import { ActionBar, askToConfirm, Button, showToast } from '@/shared/ui';
-import { DealSheet } from './DealSheet';
+import { CloseDealSheet } from './CloseDealSheet';
 import { RelistButton } from './RelistButton';
 
 function showDeals(): void {
@@ -17,7 +17,7 @@ function showDeals(): void {
 
 export function OwnerActions({ listing }: { listing: Listing }): ReactNode {
   const t = useT();
-  const { id, status, dealKind, priceSar } = listing;
+  const { id, status, dealKind } = listing;
   const [isClosing, setIsClosing] = useState(false);
   const remove = useMutation({
     mutationFn: () => api.deleteListing({ id }),
@@ -61,14 +61,7 @@ export function OwnerActions({ listing }: { listing: Listing }): ReactNode {
       )}
       {canChangeStatus('relist', status) && <RelistButton id={id} isMain />}
       {isClosing && (
-        <DealSheet
-          title={t(`markClosed.${dealKind}`)}
-          listing={listing}
-          initialAmount={priceSar}
-          save={(body) => api.closeListing({ id, body })}
-          onSaved={showDeals}
-          onClose={() => setIsClosing(false)}
-        />
+        <CloseDealSheet listing={listing} onSaved={showDeals} onClose={() => setIsClosing(false)} />
       )}
     </ActionBar>
   );

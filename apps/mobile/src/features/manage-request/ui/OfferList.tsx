@@ -3,10 +3,11 @@ import {
   type OfferSort,
   type QuickRequest,
   type RequestResponse,
+  type Trader,
 } from '@qaris/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { PersonLine } from '@/entities/person';
+import { CallButton, PersonLine } from '@/entities/person';
 import { distanceText, OfferTerms, useOffers, useRequestChange } from '@/entities/request';
 import { api } from '@/shared/api';
 import { factLine, timeAgo, useT } from '@/shared/i18n';
@@ -22,7 +23,13 @@ import {
   Touchable,
 } from '@/shared/ui';
 
-export function OfferList({ request }: { request: QuickRequest }): ReactNode {
+interface Props {
+  request: QuickRequest;
+  /** What else the accepted offer's card holds. */
+  underAccepted: (provider: Trader) => ReactNode;
+}
+
+export function OfferList({ request, underAccepted }: Props): ReactNode {
   const t = useT();
   const [sort, setSort] = useState<OfferSort>('nearest');
   const { result, loadMore } = useOffers(request.id, sort);
@@ -44,7 +51,9 @@ export function OfferList({ request }: { request: QuickRequest }): ReactNode {
         )}
       </Row>
       {result.data?.map((offer) => (
-        <OfferCard key={offer.id} offer={offer} canAccept={request.status === 'open'} />
+        <OfferCard key={offer.id} offer={offer} canAccept={request.status === 'open'}>
+          {offer.isAccepted && underAccepted(offer.responder)}
+        </OfferCard>
       )) ?? <Awaiting query={result} />}
       {result.hasNextPage && (
         <Button
@@ -61,9 +70,11 @@ export function OfferList({ request }: { request: QuickRequest }): ReactNode {
 function OfferCard({
   offer,
   canAccept,
+  children,
 }: {
   offer: RequestResponse;
   canAccept: boolean;
+  children: ReactNode;
 }): ReactNode {
   const t = useT();
   const accept = useRequestChange(() =>
@@ -88,6 +99,7 @@ function OfferCard({
       </Touchable>
       <OfferTerms offer={offer} />
       <Row>
+        <CallButton trader={offer.responder} isSmall />
         <Button
           flex={1}
           isSmall
@@ -106,6 +118,7 @@ function OfferCard({
           />
         )}
       </Row>
+      {children}
     </Card>
   );
 }

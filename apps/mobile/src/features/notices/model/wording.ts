@@ -19,6 +19,7 @@ const TARGET_SCREENS: Record<ReportTarget, string> = {
   user: 'seller',
   message: 'chat',
   request: 'request',
+  rating: 'seller',
 };
 const OUTCOME_PATHS: Partial<Record<ModerationOutcome, string>> = {
   suspended: '/account',
@@ -38,6 +39,7 @@ export function wordNotice(notice: Notification): WordedNotice {
         path: `/chat/${refId}`,
       };
     case 'new_request':
+    case 'return_load':
     case 'request_response':
     case 'offer_accepted':
     case 'request_matched':
@@ -65,11 +67,21 @@ export function wordNotice(notice: Notification): WordedNotice {
         detail: listingTitle,
         path: `/commission/${refId}`,
       };
+    case 'rating_invite':
+      return {
+        icon: 'star',
+        tone: 'warning',
+        title: t('notices.rating_invite', { name }),
+        detail: listingTitle,
+        path: `/seller/${refId}`,
+      };
     case 'followed_post':
+    case 'saved_search':
+    case 'price_drop':
       return {
         icon: 'pricetag',
         tone: 'success',
-        title: t('notices.followed_post', { name }),
+        title: t(`notices.${notice.type}`, { name }),
         detail: listingTitle ?? t('listing.gone'),
         path: `/listing/${refId}`,
       };

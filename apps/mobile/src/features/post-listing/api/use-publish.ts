@@ -33,7 +33,11 @@ export function usePublish(
     onError(error) {
       if (isFailure(error, 'invalid_input') && error.details.fields?.photos) {
         forgetUploads(draft);
-        return showToast(t('post.waitForPhotos'), 'danger');
+        if (draft.read().photos.some(({ hasCopy }) => hasCopy))
+          return showToast(t('post.waitForPhotos'), 'danger');
+        // They were copied from a listing that has since been deleted.
+        draft.change({ step: 'photos' });
+        return showToast(t('fieldError.unknown_upload'), 'danger');
       }
       if (isFailure(error, 'invalid_input')) draft.change({ step: 'details' });
       showRefusal(form, error);

@@ -31,7 +31,7 @@ function blankDraft(city: string | null): Draft {
   return { id: newId(), step: 'category', values: { city: city ?? '' }, photos: [] };
 }
 
-function draftOf(listing: Listing): Draft {
+export function contentOf(listing: Listing): Pick<Draft, 'step' | 'values' | 'photos'> {
   const {
     categoryId,
     dealKind,
@@ -46,7 +46,6 @@ function draftOf(listing: Listing): Draft {
     route,
   } = listing;
   return {
-    id: newId(),
     step: 'details',
     values: {
       categoryId,
@@ -62,8 +61,11 @@ function draftOf(listing: Listing): Draft {
       route,
     },
     photos: listing.photos.map((url) => ({ id: url, hasCopy: false, url })),
-    basedOn: listing.updatedAt,
   };
+}
+
+function draftOf(listing: Listing): Draft {
+  return { ...contentOf(listing), id: newId(), basedOn: listing.updatedAt };
 }
 
 const discardedIds = new Set<string>();

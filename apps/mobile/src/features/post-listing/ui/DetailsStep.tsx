@@ -7,6 +7,7 @@ import { FormAmount, FormCity, FormText } from '@/shared/form';
 import { useT } from '@/shared/i18n';
 import { Section } from '@/shared/ui';
 import { specsAskedFor } from '../model/use-draft-form';
+import { DraftPriceGuide } from './DraftPriceGuide';
 import { SpecFields } from './SpecFields';
 
 export function DetailsStep({ listing }: { listing?: Listing }): ReactNode {
@@ -39,6 +40,7 @@ export function DetailsStep({ listing }: { listing?: Listing }): ReactNode {
           />
         </>
       )}
+      <TypeChoice categoryId={categoryId} />
       <DealKindChoice categoryId={categoryId} />
       <FormAmount name="priceSar" label={t('post.price')} hint={t('post.priceHint')} isOptional />
       <PeriodChoice
@@ -46,9 +48,9 @@ export function DetailsStep({ listing }: { listing?: Listing }): ReactNode {
         dealKind={dealKind}
         isClearable={dealKind === 'service'}
       />
+      <DraftPriceGuide listing={listing} />
       <FormCity name="city" />
       <Section title={t('listing.specs')} hint={t('post.specsHint')}>
-        <TypeChoice categoryId={categoryId} />
         <SpecFields categoryId={categoryId} keys={specsAskedFor(categoryId, listing)} />
       </Section>
     </>

@@ -1,10 +1,9 @@
 import { REQUEST_LIMITS } from '@qaris/contract';
 import { SPEC_FIELDS, TEMP_CLASSES } from '@qaris/market';
 import type { ReactNode } from 'react';
-import { FormChoice, FormCity, FormNumber, FormText } from '@/shared/form';
+import { FormChoice, FormCity, FormDay, FormNumber, FormText } from '@/shared/form';
 import { useT } from '@/shared/i18n';
 import { Row } from '@/shared/ui';
-import { PickupDateField } from './PickupDateField';
 import { PinField } from './PinField';
 
 export function TransportFields(): ReactNode {
@@ -21,7 +20,7 @@ export function TransportFields(): ReactNode {
         options={TEMP_CLASSES}
         nameOf={(option) => t(`tempClass.${option}`)}
       />
-      <PickupDateField />
+      <FormDay name="pickupDate" label={t('request.pickupDate')} />
       <Row gap="md" align="flex-start">
         <FormText
           fills

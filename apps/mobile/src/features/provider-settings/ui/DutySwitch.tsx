@@ -7,7 +7,7 @@ import { useProvider } from '../api/provider';
 /** With `invitesNewcomers`, someone whom no request would reach is asked to choose their work instead. */
 export function DutySwitch({ invitesNewcomers }: { invitesNewcomers?: boolean }): ReactNode {
   const t = useT();
-  const { provider, change } = useProvider();
+  const { settings: provider, change } = useProvider();
   if (!provider) return null;
   if (invitesNewcomers && provider.kinds.length + provider.listedKinds.length === 0) {
     return (

@@ -10,7 +10,7 @@ import { DutySwitch } from './DutySwitch';
 export function ProviderSettings(): ReactNode {
   const t = useT();
   const me = useMember();
-  const { query, provider, change } = useProvider();
+  const { query, settings: provider, change } = useProvider();
   if (!provider) return <Awaiting query={query} />;
 
   const { kinds, listedKinds } = provider;

@@ -11,7 +11,7 @@ export const signIn = {
   byEmail: { ar: 'بالبريد', en: 'By e-mail' },
   phone: { ar: 'رقم الجوال', en: 'Mobile number' },
   email: { ar: 'البريد الإلكتروني', en: 'E-mail address' },
-  private: { ar: 'لا يظهر لأحد غيرك.', en: 'Nobody else sees it.' },
+  private: { ar: 'لا يظهر لأحد إلا باختيارك.', en: 'Nobody sees it unless you choose.' },
   sendCode: { ar: 'أرسل الرمز', en: 'Send the code' },
   codeHeadline: { ar: 'اكتب رمز التحقق', en: 'Enter your code' },
   codeSentTo: {
@@ -56,6 +56,12 @@ export const account = {
   newPhoneIntro: {
     ar: 'نرسل إليه رمزًا، وبعدها تدخل به.',
     en: 'We send it a code. From then on, you sign in with it.',
+  },
+  call: { ar: 'اتصال', en: 'Call' },
+  showsPhone: { ar: 'أظهر رقمي للاتصال', en: 'Show my number for calls' },
+  showsPhoneHint: {
+    ar: 'يراه كل من يفتح إعلاناتك أو عروضك.',
+    en: 'Anyone who opens your listings or offers can see it.',
   },
   noPhone: { ar: 'أضف رقمًا', en: 'Add one' },
   language: { ar: 'تغيير اللغة', en: 'Switch language' },

@@ -51,5 +51,10 @@ export const notices = {
   offer_accepted: { ar: 'قُبل عرضك', en: 'Your offer was accepted' },
   request_matched: { ar: 'اختار صاحب الطلب عرضًا آخر', en: 'Another offer was chosen' },
   commission_due: { ar: 'عمولة مستحقة على صفقتك', en: 'A commission is due on your deal' },
+  settings: { ar: 'إعدادات الإشعارات', en: 'Notification settings' },
+  saved_search: { ar: 'إعلان جديد يطابق بحثك', en: 'A new listing matches your search' },
+  price_drop: { ar: 'انخفض سعر إعلان في مفضلتك', en: "A favourite's price has dropped" },
+  return_load: { ar: 'حمولة على طريق رجعتك', en: 'A load on your way back' },
+  rating_invite: { ar: 'كيف كان تعاملك مع {{name}}؟', en: 'How was your deal with {{name}}?' },
   followed_post: { ar: 'إعلان جديد من {{name}}', en: 'New listing from {{name}}' },
 } as const satisfies Section;

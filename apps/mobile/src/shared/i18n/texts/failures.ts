@@ -129,6 +129,10 @@ export const failure = {
     ar: 'راجعنا بلاغك السابق، ولم يتغيّر الإعلان بعده.',
     en: 'Your report on this was reviewed, and it has not changed since.',
   },
+  no_deal: {
+    ar: 'التقييم متاح مرة واحدة بعد كل صفقة بينكما.',
+    en: 'You can rate someone once after each deal with them.',
+  },
 } as const satisfies Section<FailureCode>;
 
 export const fieldError = {
@@ -159,6 +163,7 @@ export const fieldError = {
   invalid_email: { ar: 'اكتب بريدًا إلكترونيًا صحيحًا', en: 'Enter a valid e-mail address' },
   unknown_city: { ar: 'اختر مدينة من القائمة', en: 'Choose a city from the list' },
   not_for_category: { ar: 'لا يناسب هذا القسم', en: 'This does not fit the category' },
+  same_city: { ar: 'اختر مدينة غير مدينة الانطلاق', en: 'Choose a different city' },
   in_the_past: { ar: 'هذا التاريخ مضى', en: 'That date has passed' },
   off_map: { ar: 'الموقع خارج المملكة', en: 'That is outside Saudi Arabia' },
   unknown_upload: { ar: 'أعد رفع الصورة', en: 'Upload the photo again' },

@@ -12,3 +12,4 @@ export * from './people';
 export * from './posting';
 export * from './requests';
 export * from './safety';
+export * from './trade';

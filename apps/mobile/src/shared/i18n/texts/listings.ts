@@ -65,6 +65,8 @@ export const myListings = {
   active: { ar: 'النشطة', en: 'Active' },
   closed: { ar: 'المغلقة', en: 'Closed' },
   hidden: { ar: 'المخفية', en: 'Hidden' },
+  saves: { ar: 'الحفظ {{saves}}', en: 'Saves {{saves}}' },
+  chats: { ar: 'المحادثات {{chats}}', en: 'Chats {{chats}}' },
   activeEmpty: { ar: 'ما عندك إعلانات نشطة', en: 'You have no active listings' },
   activeHint: { ar: 'صوّر ما تعرضه وانشره في دقائق.', en: 'Take a few photos and post in minutes.' },
   closedEmpty: { ar: 'لا صفقات مغلقة', en: 'No closed deals' },

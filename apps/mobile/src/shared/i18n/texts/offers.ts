@@ -80,6 +80,7 @@ export const offer = {
 
 export const board = {
   nearby: { ar: 'قريبة مني', en: 'Near me' },
+  trips: { ar: 'راجع فاضي', en: 'Empty returns' },
   mine: { ar: 'طلباتي', en: 'My requests' },
   answered: { ar: 'عروضي', en: 'My offers' },
   myArea: { ar: 'منطقتي', en: 'My area' },

@@ -78,6 +78,8 @@ export const post = {
   fixFields: { ar: 'راجع الحقول المحددة بالأحمر.', en: 'Check the marked fields.' },
   startOver: { ar: 'ابدأ من جديد', en: 'Start over' },
   startOverQuestion: { ar: 'حذف المسودة؟', en: 'Discard this draft?' },
+  copy: { ar: 'انسخه لإعلان جديد', en: 'Copy to a new listing' },
+  replaceDraft: { ar: 'استبدال مسودتك الحالية؟', en: 'Replace your current draft?' },
   startOverHint: {
     ar: 'يُحذف ما كتبته وما أضفته من صور.',
     en: 'What you typed and the photos you added will go.',

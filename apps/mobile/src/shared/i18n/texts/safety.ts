@@ -39,6 +39,7 @@ export const ownTarget = {
   listing: { ar: 'إعلانك', en: 'your listing' },
   user: { ar: 'حسابك', en: 'your account' },
   message: { ar: 'رسالتك', en: 'your message' },
+  rating: { ar: 'تقييمك', en: 'your rating' },
   request: { ar: 'طلبك', en: 'your request' },
 } as const satisfies Section<ReportTarget>;
 

@@ -1,20 +1,19 @@
 import { DAY, later, riyadhDay } from '@qaris/market';
 import { useState, type ReactNode } from 'react';
-import { useDevice } from '@/shared/device';
-import { useField } from '@/shared/form';
-import { dayName, useT } from '@/shared/i18n';
-import { Chip, ChipRow, Field } from '@/shared/ui';
+import { useDevice } from '../device';
+import { dayName, useT } from '../i18n';
+import { Chip, ChipRow, Field } from '../ui';
+import { useField } from './use-field';
 
-export function PickupDateField(): ReactNode {
+export function FormDay({ name, label }: { name: string; label: string }): ReactNode {
   const t = useT();
   const { DatePicker } = useDevice();
-  const { value, onChange, error } = useField<string>('pickupDate');
+  const { value, onChange, error } = useField<string>(name);
   const [now] = useState(() => new Date().toISOString());
   const [isPicking, setIsPicking] = useState(false);
   const today = riyadhDay(now);
   const nearDays = [today, riyadhDay(later(now, DAY))];
   const otherDay = value && !nearDays.includes(value) ? value : null;
-  const label = t('request.pickupDate');
 
   function choose(day: string): void {
     setIsPicking(false);

@@ -1,0 +1,1 @@
+export { NoticeSettingsPage as default } from '@/pages/NoticeSettingsPage';

@@ -1,0 +1,1 @@
+export { SavedSearchesPage as default } from '@/pages/SavedSearchesPage';

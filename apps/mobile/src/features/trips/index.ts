@@ -1,0 +1,3 @@
+export * from './ui/FittingLoads';
+export * from './ui/FittingTrucks';
+export * from './ui/OwnTrips';
