@@ -86,7 +86,7 @@ export function createServices(
   const favorites = new Favorites(db, clock, catalogue);
   const follows = new Follows(db, clock, links, users);
   const providers = new Providers(db, settings.SMS_DAILY_REQUEST_ALERTS > 0);
-  const board = new Board(db, clock, links, providers);
+  const board = new Board(db, clock, links);
   const requests = new Requests(db, clock, realtime, quotas, media, users);
   const offers = new Offers(
     db,
@@ -97,7 +97,6 @@ export function createServices(
     notifications,
     ratings,
     inbox,
-    providers,
     requests,
   );
   const requestTexts = new RequestTexts(db, clock, sms, quotas, settings.SMS_DAILY_REQUEST_ALERTS);

@@ -1,5 +1,6 @@
 import { Phone, type Session } from '@qaris/contract';
 import type { App } from '@qaris/server/app';
+import { UNGUARDED_PAGE } from '@qaris/server/core/http/security-headers';
 import { found, parseInput } from '@qaris/server/core/refusal';
 import * as z from 'zod';
 import { SAMPLE_ACCOUNTS } from '../samples/accounts';
@@ -23,7 +24,7 @@ export function serveDesk(
   }
 
   serveSwitches(http, standIns);
-  http.get('/dev', { helmet: false }, (_, reply) =>
+  http.get('/dev', UNGUARDED_PAGE, (_, reply) =>
     reply.type('text/html').send(deskPage(standIns, browserAppUrl)),
   );
   http.get('/dev/outbox', () => ({ items: standIns.outbox.items }));
@@ -31,7 +32,7 @@ export function serveDesk(
     reply.type('text/html').send(outboxPage(standIns.outbox)),
   );
   http.post('/dev/sign-in', ({ body }) => signIn(body));
-  http.get('/dev/open', { helmet: false }, async ({ query }, reply) => {
+  http.get('/dev/open', UNGUARDED_PAGE, async ({ query }, reply) => {
     const { accessToken, user } = await signIn(query);
     if (user.role === 'moderator') {
       return reply

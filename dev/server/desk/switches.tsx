@@ -1,4 +1,5 @@
 import { groupThousands, toMoney } from '@qaris/market';
+import { UNGUARDED_PAGE } from '@qaris/server/core/http/security-headers';
 import { found, parseInput } from '@qaris/server/core/refusal';
 import type { FastifyInstance } from 'fastify';
 import type { VNode } from 'preact';
@@ -16,14 +17,14 @@ type ByReference = { Params: { reference: string } };
 export function serveSwitches(http: FastifyInstance, { gateway, writer }: StandIns): void {
   const isForm = (type = ''): boolean => type.includes('urlencoded');
 
-  http.get<ByReference>('/dev/gateway/:reference', { helmet: false }, ({ params }, reply) => {
+  http.get<ByReference>('/dev/gateway/:reference', UNGUARDED_PAGE, ({ params }, reply) => {
     const { order } = found(gateway.sessions.get(params.reference));
     return reply.type('text/html').send(devPage('Test checkout', checkoutForm(order.halalas)));
   });
 
   http.post<ByReference>(
     '/dev/gateway/:reference',
-    { helmet: false },
+    UNGUARDED_PAGE,
     async ({ params, body, headers }, reply) => {
       const order = found(gateway.settle(params.reference, parseInput(Settlement, body).outcome));
       await http.inject({

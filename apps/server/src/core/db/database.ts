@@ -12,6 +12,15 @@ export type Tx = Transaction<Tables>;
 const CONNECT_TIMEOUT_MS = 5000;
 const POOL_SIZE = 12;
 
+export const SESSION_OPTIONS = [
+  // Compiling a query takes longer than any of ours runs.
+  '-c jit=off',
+  // The default is for spinning disks, and prefers sorting to walking an index.
+  '-c random_page_cost=1.1',
+  // With less, a search for a common word forgets which rows matched and rereads whole pages.
+  '-c work_mem=32MB',
+].join(' ');
+
 pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
@@ -54,14 +63,15 @@ export async function connectDatabase(
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,
+    // A connection holds its prepared plans, so it is kept through a lull.
+    idleTimeoutMillis: 0,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     statement_timeout: statementTimeoutMs,
     // These two cover a peer that vanishes without closing its connection.
     query_timeout: statementTimeoutMs && statementTimeoutMs + 2000,
     idle_in_transaction_session_timeout: statementTimeoutMs,
     keepAlive: true,
-    // Compiling a query takes longer than any of ours runs.
-    options: '-c jit=off',
+    options: SESSION_OPTIONS,
   });
   // Unheard, a dropped connection would end the process. Its query, if any, fails by itself.
   pool.on('error', (error) => log?.warn({ reason: error.message }, 'database connection lost'));

@@ -7,6 +7,10 @@ import {
   type StringReference,
 } from 'kysely';
 import { invalid } from '../refusal';
+import type { Db } from './database';
+import { prepared, unplanned, type Slots } from './prepared';
+
+const ABOVE_EVERY_KEY = sql.lit(10n ** 18n);
 
 /** A row with its place in a list: its sort keys, joined by underscores. */
 export interface Positioned {
@@ -44,15 +48,37 @@ export async function highestFirst<Schema, Table extends keyof Schema, Row>(
   keys: RawBuilder<unknown>[],
   paging: PageQuery,
 ): Promise<Page<Row>> {
-  const { after, offset, take } = sliceOf(paging, keys.length);
-  const cursor = after && sql.join(after.map((key) => sql`${key}::bigint`));
-  const rows = await (cursor ? query.where(sql<boolean>`(${sql.join(keys)}) < (${cursor})`) : query)
+  return toPage(await sliced(query, keys, sliceOf(paging, keys.length)).execute(), paging);
+}
+
+/** The same pages as `highestFirst`, from a statement that is built and planned once. */
+export function preparedPages<Input, Schema, Table extends keyof Schema, Row>(
+  build: (db: Db, slots: Slots<Input>) => SelectQueryBuilder<Schema, Table, Row>,
+  keys: RawBuilder<unknown>[],
+): (db: Db, input: Input, paging: PageQuery) => Promise<Page<Row>> {
+  const statement = prepared((db, slots: Slots<Input & Slice>) =>
+    sliced(build(db, slots), keys, slots as Slots<Slice>),
+  );
+  return async (db, input, paging) =>
+    toPage(await statement(db, { ...input, ...sliceOf(paging, keys.length) }), paging);
+}
+
+function sliced<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  keys: RawBuilder<unknown>[],
+  { after, offset, take }: Slice | Slots<Slice>,
+): SelectQueryBuilder<Schema, Table, Row & Positioned> {
+  const cursor = keys.map(
+    (_, index) =>
+      sql`coalesce(${unplanned(after, 'bigint[]')}[${sql.lit(index + 1)}], ${ABOVE_EVERY_KEY})`,
+  );
+  return query
+    .where(sql<boolean>`(${sql.join(keys)}) < (${sql.join(cursor)})`)
     .select(positionBy(keys))
     .orderBy(descending(keys))
-    .offset(offset)
-    .limit(take)
-    .execute();
-  return toPage(rows as (Row & Positioned)[], paging);
+    .offset(unplanned(offset, 'int'))
+    .limit(unplanned(take, 'int'))
+    .$castTo();
 }
 
 export function newestFirst<Schema, Table extends keyof Schema, Row>(

@@ -51,6 +51,14 @@ export function prepared<Input, Row>(
   };
 }
 
+/** Hides a value from the planner, which would otherwise plan anew each time it saw a small one. */
+export function unplanned<Value>(
+  value: Value | RawBuilder<Value>,
+  type: string,
+): RawBuilder<Value> {
+  return sql`(select ${value}::${sql.raw(type)})`;
+}
+
 function camelCase(name: string): string {
   return name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 }

@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { PHOTO_LIMITS, type ErrorCode } from '@qaris/contract';
 import Fastify, {
@@ -12,6 +11,7 @@ import Fastify, {
 import { isOutage, lostItsRecord } from '../db/failures';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
+import { addSecurityHeaders } from './security-headers';
 
 const LARGEST_JSON_BYTES = 64 * 1024;
 /** Long enough for a photo to arrive over highway signal. */
@@ -41,6 +41,7 @@ export async function createHttpServer(
 ): Promise<FastifyInstance> {
   const http = Fastify({
     loggerInstance: log,
+    childLoggerFactory: () => log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     bodyLimit: LARGEST_JSON_BYTES,
@@ -49,15 +50,7 @@ export async function createHttpServer(
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendRefusal,
   });
-  await http.register(helmet, {
-    crossOriginResourcePolicy: false,
-    contentSecurityPolicy: {
-      directives: {
-        upgradeInsecureRequests: null,
-        imgSrc: ["'self'", 'data:', new URL(settings.PUBLIC_URL).origin],
-      },
-    },
-  });
+  addSecurityHeaders(http, settings);
   await http.register(multipart, {
     throwFileSizeLimit: false,
     limits: { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 10 },

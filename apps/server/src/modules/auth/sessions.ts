@@ -1,9 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY, HOUR, later } from '@qaris/market';
+import DataLoader from 'dataloader';
+import { sql } from 'kysely';
 import type { Viewer } from '../../core/access';
 import type { Clock } from '../../core/clock';
 import type { Database, Db } from '../../core/db/database';
-import { prepared, type Slots } from '../../core/db/prepared';
+import { prepared, unplanned, type Slots } from '../../core/db/prepared';
 import type { Realtime } from '../../core/realtime/realtime';
 import { Refusal } from '../../core/refusal';
 
@@ -11,9 +13,10 @@ const IDLE_LIFETIME = 60 * DAY;
 /** Renewing on every call would turn each read into a write. */
 const RENEWAL_INTERVAL = HOUR;
 
-const findViewer = prepared((db, { tokenHash }: Slots<{ tokenHash: string }>) =>
+const findViewers = prepared((db, { tokenHashes }: Slots<{ tokenHashes: readonly string[] }>) =>
   db
-    .selectFrom('sessions')
+    .selectFrom(sql`unnest(${unplanned(tokenHashes, 'text[]')})`.as('wanted'))
+    .innerJoin('sessions', (join) => join.on('tokenHash', '=', sql`wanted`))
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select([
       'id',
@@ -24,11 +27,19 @@ const findViewer = prepared((db, { tokenHash }: Slots<{ tokenHash: string }>) =>
       'language',
       'tokenHash',
       'lastUsedAt',
-    ])
-    .where('tokenHash', '=', tokenHash),
+    ]),
 );
 
 export class Sessions {
+  /** Calls that arrive together share one query. Nothing is remembered between them. */
+  private readonly viewers = new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const rows = await findViewers(this.db, { tokenHashes });
+      return tokenHashes.map((wanted) => rows.find(({ tokenHash }) => tokenHash === wanted));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+  );
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -47,7 +58,7 @@ export class Sessions {
   async authenticate(token: string): Promise<Viewer> {
     const tokenHash = hashToken(token);
     const now = this.clock.now();
-    const [session] = await findViewer(this.db, { tokenHash });
+    const session = await this.viewers.load(tokenHash);
     if (!session) throw new Refusal('signed_out');
 
     const idleFor = Date.parse(now) - Date.parse(session.lastUsedAt);

@@ -19,13 +19,13 @@ export class Inbox {
   ) {}
 
   async list(userId: string, paging: PageQuery): Promise<Page<Conversation>> {
-    const { items, nextCursor } = await repository.findInbox(this.db, userId, paging);
+    const { items, nextCursor } = await repository.findInbox(this.db, { userId }, paging);
     return { items: await this.complete(userId, items), nextCursor };
   }
 
   async get(userId: string, id: string): Promise<Conversation> {
-    const row = found(await repository.findConversation(this.db, userId, id));
-    return (await this.complete(userId, [row]))[0]!;
+    const rows = await repository.findConversation(this.db, { userId, id });
+    return found((await this.complete(userId, rows))[0]);
   }
 
   async enquirers(ownerId: string, listingId: string, paging: PageQuery): Promise<Page<Person>> {
@@ -68,10 +68,7 @@ export class Inbox {
         userId,
         rows.map(({ listingId }) => listingId),
       ),
-      repository.findLastMessages(
-        this.db,
-        rows.map(({ id }) => id),
-      ),
+      repository.findLastMessages(this.db, { conversationIds: rows.map(({ id }) => id) }),
     ]);
     return rows.map((row) => {
       const last = lastMessages.find(({ conversationId }) => conversationId === row.id);

@@ -5,6 +5,19 @@ import type { MediaLinks } from '../media/links';
 
 export type MessageRow = Selectable<Tables['messages']>;
 
+/** Named, because a prepared `select *` fails once a migration adds a column. */
+export const MESSAGE_COLUMNS = [
+  'id',
+  'conversationId',
+  'seq',
+  'senderId',
+  'clientId',
+  'text',
+  'imageId',
+  'isHidden',
+  'createdAt',
+] as const;
+
 /** Each field is named, because socket events pass through no reply schema. */
 export function toMessage(row: MessageRow, links: MediaLinks): Message {
   const { id, conversationId, seq, clientId, senderId, isHidden, createdAt } = row;

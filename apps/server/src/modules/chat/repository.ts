@@ -1,13 +1,15 @@
-import type { Conversation, Page, PageQuery } from '@qaris/contract';
+import type { Conversation } from '@qaris/contract';
 import type { Instant } from '@qaris/market';
-import { sql, type AliasedRawBuilder, type Nullable, type SelectQueryBuilder } from 'kysely';
+import type { AliasedRawBuilder, Expression, Nullable, SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Db, Tx } from '../../core/db/database';
-import { newestFirst } from '../../core/db/paging';
+import { preparedPages } from '../../core/db/paging';
+import { prepared, type Slots } from '../../core/db/prepared';
 import type { Tables } from '../../core/db/tables';
 import { PERSON_COLUMNS, type PersonRow } from '../users/person';
 import { noBlockBetween, personVisibleTo } from '../visibility/conditions';
 import { requestBrief } from '../visibility/subjects';
-import type { MessageRow } from './messages';
+import { MESSAGE_COLUMNS, type MessageRow } from './messages';
 
 export type Subject = { listingId: string } | { requestId: string };
 
@@ -25,9 +27,15 @@ export type ConversationRow = Pick<
 > &
   Nullable<PersonRow>;
 
+interface Member {
+  userId: string;
+  /** Of the conversation. */
+  id: string;
+}
+
 function conversationsOf(
   db: Db,
-  userId: string,
+  userId: Expression<string>,
 ): SelectQueryBuilder<Tables, 'conversationMembers' | 'conversations', ConversationRow> {
   return db
     .selectFrom('conversationMembers')
@@ -58,38 +66,22 @@ function conversationsOf(
     .where('conversationMembers.userId', '=', userId);
 }
 
-export function findInbox(
-  db: Db,
-  userId: string,
-  paging: PageQuery,
-): Promise<Page<ConversationRow>> {
-  return newestFirst(
-    conversationsOf(db, userId).where('conversationMembers.inboxSeq', 'is not', null),
-    'conversationMembers.inboxSeq',
-    paging,
-  );
-}
+export const findInbox = preparedPages(
+  (db, { userId }: Slots<{ userId: string }>) => conversationsOf(db, userId),
+  [sql.ref('conversationMembers.inboxSeq')],
+);
 
-export function findConversation(
-  db: Db,
-  userId: string,
-  id: string,
-): Promise<ConversationRow | undefined> {
-  return conversationsOf(db, userId).where('conversations.id', '=', id).executeTakeFirst();
-}
+export const findConversation = prepared((db, { userId, id }: Slots<Member>) =>
+  conversationsOf(db, userId).where('conversations.id', '=', id),
+);
 
-export function findMembership(
-  db: Db,
-  userId: string,
-  conversationId: string,
-): Promise<{ lastSeq: number } | undefined> {
-  return db
+export const findMembership = prepared((db, { userId, id }: Slots<Member>) =>
+  db
     .selectFrom('conversationMembers')
     .innerJoin('conversations', 'id', 'conversationId')
     .select('lastSeq')
-    .where((eb) => eb.and({ userId, conversationId }))
-    .executeTakeFirst();
-}
+    .where((eb) => eb.and({ userId, id })),
+);
 
 export function findAbout(
   db: Db,
@@ -146,26 +138,17 @@ export function enquirersOf(
     .where(personVisibleTo(ownerId));
 }
 
-export function findMessages(
-  db: Db,
-  conversationId: string,
-  paging: PageQuery,
-): Promise<Page<MessageRow>> {
-  return newestFirst(
-    db.selectFrom('messages').selectAll().where('conversationId', '=', conversationId),
-    'seq',
-    paging,
-  );
-}
+export const findMessages = preparedPages(
+  (db, { conversationId }: Slots<{ conversationId: string }>) =>
+    db.selectFrom('messages').select(MESSAGE_COLUMNS).where('conversationId', '=', conversationId),
+  [sql.ref('seq')],
+);
 
-export async function findLastMessages(db: Db, conversationIds: string[]): Promise<MessageRow[]> {
-  const { rows } = await sql<MessageRow>`
-    select latest.* from unnest(${conversationIds}::uuid[]) as wanted,
-    lateral (select * from messages where conversation_id = wanted order by seq desc limit 1) as latest`.execute(
-    db,
-  );
-  return rows;
-}
+export const findLastMessages = prepared(
+  (_, { conversationIds }: Slots<{ conversationIds: string[] }>) => sql<MessageRow>`
+    select ${sql.join(MESSAGE_COLUMNS.map((column) => sql.ref(column)))} from unnest(${conversationIds}::uuid[]) as wanted,
+    lateral (select * from messages where conversation_id = wanted order by seq desc limit 1) as latest`,
+);
 
 export function advanceReadMark(
   tx: Tx,

@@ -25,13 +25,13 @@ export class Chat {
     private readonly notifications: Notifications,
   ) {}
 
-  async join(userId: string, conversationId: string): Promise<{ lastSeq: number }> {
-    return found(await repository.findMembership(this.db, userId, conversationId));
+  async join(userId: string, id: string): Promise<{ lastSeq: number }> {
+    return found((await repository.findMembership(this.db, { userId, id }))[0]);
   }
 
   async history(userId: string, conversationId: string, paging: PageQuery): Promise<Page<Message>> {
     await this.join(userId, conversationId);
-    return mapPage(await repository.findMessages(this.db, conversationId, paging), (row) =>
+    return mapPage(await repository.findMessages(this.db, { conversationId }, paging), (row) =>
       toMessage(row, this.media.links),
     );
   }
@@ -45,7 +45,9 @@ export class Chat {
     });
     if (!stored) {
       const { isBlocked, personId } = found(
-        await repository.findConversation(this.db, senderId, input.conversationId),
+        (
+          await repository.findConversation(this.db, { userId: senderId, id: input.conversationId })
+        )[0],
       );
       throw new Refusal(isBlocked || !personId ? 'blocked' : 'daily_limit');
     }

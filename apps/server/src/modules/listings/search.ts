@@ -3,10 +3,10 @@ import { sql, type RawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../core/db/database';
 import { descending, positionBy, sliceOf, toPage, type Positioned } from '../../core/db/paging';
-import { prepared, type Slots, type Statement } from '../../core/db/prepared';
+import { prepared, unplanned, type Slots, type Statement } from '../../core/db/prepared';
 import { listedFor } from '../visibility/conditions';
 import { CARD_COLUMNS, type CardRow } from './cards';
-import { conditionsFor, CRITERIA, criteriaOf, type Criteria } from './filters';
+import { asBeginnings, conditionsFor, CRITERIA, criteriaOf, type Criteria } from './filters';
 
 const SORT_KEYS: Record<ListingSort, string[]> = {
   newest: ['seq'],
@@ -15,13 +15,15 @@ const SORT_KEYS: Record<ListingSort, string[]> = {
 };
 /** Filters that have an index for every sort, so that one plan suits all their values. */
 const INDEXED: (keyof Criteria)[] = ['category', 'city'];
-const NEARBY_ROWS = 2000;
+const NEAR_ROWS = 2000;
+const FARTHER_ROWS = 16_000;
 
 interface Input extends Criteria {
   viewerId: string | null;
   afterRank?: string;
   afterSeq?: string;
   offset: number;
+  beginnings: string;
 }
 
 /** Everything that changes the text of the SQL. */
@@ -30,7 +32,8 @@ interface Shape {
   sort: ListingSort;
   start: 'top' | 'cursor' | 'offset';
   take: number;
-  wordsAmong: 'nearby' | 'all';
+  /** How many of the next rows in order are read for the words. */
+  wordsAmong: number | 'all';
 }
 
 type Row = CardRow & Positioned;
@@ -54,6 +57,7 @@ export async function searchListings(
     afterRank: after?.[0],
     afterSeq: after?.at(-1),
     offset,
+    beginnings: asBeginnings(criteria.words),
   };
   const used = CRITERIA.filter((name) => criteria[name] !== null);
   const start = after ? 'cursor' : offset > 0 ? 'offset' : 'top';
@@ -64,16 +68,22 @@ export async function searchListings(
   };
 
   // The planner cannot tell how often words meet. Common ones fill a page from the next rows in
-  // order; if they do not, they are rare enough for the word index to fetch them all.
-  const nearby = await run('nearby');
-  return toPage(criteria.words && nearby.length < take ? await run('all') : nearby, search);
+  // order, and the index fetches all the matches of the rest.
+  let rows = await run(NEAR_ROWS);
+  if (!criteria.words) return toPage(rows, search);
+  const wouldFillFarther = (rows.length * FARTHER_ROWS) / NEAR_ROWS >= take;
+  if (rows.length < take && wouldFillFarther) rows = await run(FARTHER_ROWS);
+  return toPage(rows.length < take ? await run('all') : rows, search);
 }
 
 function statementFor(shape: Shape): Statement<Input, Row> {
   const keys = SORT_KEYS[shape.sort].map((key) => sql.ref(`listings.${key}`));
   const order = descending(keys);
   const isCommon =
-    shape.take === PAGE_SIZE + 1 && shape.used.every((name) => INDEXED.includes(name));
+    shape.take === PAGE_SIZE + 1 &&
+    shape.used.every((name) =>
+      name === 'words' ? shape.wordsAmong !== 'all' : INDEXED.includes(name),
+    );
 
   return prepared(
     (db, slots: Slots<Input>) =>
@@ -85,7 +95,7 @@ function statementFor(shape: Shape): Statement<Input, Row> {
           sql<boolean>`seq = any(array(
           select seq from ${matches(shape, slots, sql.join(keys), order)}
           order by ${order} limit ${sql.lit(shape.take)}
-          ${shape.start === 'offset' ? sql`offset ${slots.offset}` : sql``}
+          ${shape.start === 'offset' ? sql`offset ${unplanned(slots.offset, 'int')}` : sql``}
         ))`,
         )
         .orderBy(order),
@@ -115,10 +125,10 @@ function matches(
   );
 
   if (!shape.used.includes('words')) return sql`listings where ${filters}`;
-  if (shape.wordsAmong === 'nearby') {
-    return sql`(select ${keys}, words from listings where ${filters} order by ${order} limit ${sql.lit(NEARBY_ROWS)}) as listings
-      where ${conditions.words}`;
-  }
   // "offset 0" hides the order from the planner, which would otherwise walk its whole index.
-  return sql`(select ${keys} from listings where ${filters} and ${conditions.words} offset 0) as listings`;
+  const candidates =
+    shape.wordsAmong === 'all'
+      ? sql`and beginnings_of(words) @@ ${slots.beginnings}::tsquery offset 0`
+      : sql`order by ${order} limit ${sql.lit(shape.wordsAmong)}`;
+  return sql`(select ${keys}, words from listings where ${filters} ${candidates}) as listings where ${conditions.words}`;
 }

@@ -1,8 +1,9 @@
-import type { Notification, NotificationType, Page, PageQuery } from '@qaris/contract';
+import type { Notification, NotificationType } from '@qaris/contract';
 import type { Instant } from '@qaris/market';
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tx } from '../../core/db/database';
-import { newestFirst } from '../../core/db/paging';
+import { preparedPages } from '../../core/db/paging';
+import type { Slots } from '../../core/db/prepared';
 import type { Tables } from '../../core/db/tables';
 import { noBlockBetween } from '../visibility/conditions';
 import { listingTitle, requestBrief } from '../visibility/subjects';
@@ -59,7 +60,7 @@ export function upsertMessageNotice(
 
 function shownTo(
   db: Db,
-  userId: string,
+  userId: string | Expression<string>,
 ): SelectQueryBuilder<Tables, 'notifications', Notification> {
   return db
     .selectFrom('notifications')
@@ -82,9 +83,10 @@ function shownTo(
     .where((eb) => eb.or([eb('actorId', 'is', null), noBlockBetween(userId, 'actorId')]));
 }
 
-export function findPage(db: Db, userId: string, paging: PageQuery): Promise<Page<Notification>> {
-  return newestFirst(shownTo(db, userId), 'seq', paging);
-}
+export const findPage = preparedPages(
+  (db, { userId }: Slots<{ userId: string }>) => shownTo(db, userId),
+  [sql.ref('seq')],
+);
 
 export function findRecent(db: Db, userId: string, id: string): Promise<Notification | undefined> {
   return shownTo(db, userId)

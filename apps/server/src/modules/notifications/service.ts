@@ -44,7 +44,7 @@ export class Notifications {
   }
 
   list(userId: string, paging: PageQuery): Promise<Page<Notification>> {
-    return repository.findPage(this.db, userId, paging);
+    return repository.findPage(this.db, { userId }, paging);
   }
 
   async badges(userId: string): Promise<Badges> {

@@ -13,7 +13,7 @@ import type { Notifications } from '../notifications/service';
 import type { Ratings } from '../ratings/service';
 import { toTrader, traderColumns, type TraderRow } from '../users/person';
 import { personVisibleTo, requestVisibleTo } from '../visibility/conditions';
-import type { Providers } from './providers';
+import { whereaboutsOf } from './providers';
 import { findResponders, lockRequest, type RequestRow } from './repository';
 import type { Requests } from './service';
 
@@ -57,7 +57,6 @@ export class Offers {
     private readonly notifications: Notifications,
     private readonly ratings: Ratings,
     private readonly inbox: Inbox,
-    private readonly providers: Providers,
     private readonly requests: Requests,
   ) {}
 
@@ -92,7 +91,6 @@ export class Offers {
       if (!request.isOpen) throw new Refusal('request_not_open');
 
       await this.quotas.spend(tx, DAILY_OFFERS, responderId);
-      const { point } = await this.providers.whereabouts(tx, responderId);
       const conversationId = await this.inbox.openAboutRequest(
         tx,
         requestId,
@@ -103,7 +101,7 @@ export class Offers {
         priceSar,
         arrivalMinutes,
         note,
-        distanceKm: sql<number>`km_between(${request.roughLat}, ${request.roughLng}, ${point?.lat}, ${point?.lng})`,
+        distanceKm: sql<number>`(select km_between(${request.roughLat}, ${request.roughLng}, lat, lng) from ${whereaboutsOf(responderId)} as responder)`,
       };
       const own = offersShownTo(tx, responderId, requestId);
       const earlier = await own.executeTakeFirst();

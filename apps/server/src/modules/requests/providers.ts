@@ -1,6 +1,7 @@
 import { pinOf, type Provider, type ProviderChanges } from '@qaris/contract';
-import { cityById, REQUEST_KINDS, REQUEST_TYPES, type Point } from '@qaris/market';
-import type { Database, Db } from '../../core/db/database';
+import { REQUEST_KINDS, REQUEST_TYPES, type Point } from '@qaris/market';
+import { sql, type Expression, type Nullable, type RawBuilder } from 'kysely';
+import type { Database } from '../../core/db/database';
 
 /** Which requests a user wants, and from where they set out. */
 export class Providers {
@@ -49,15 +50,13 @@ export class Providers {
       .execute();
     return this.get(userId);
   }
+}
 
-  /** Someone with no profile yet has neither. */
-  async whereabouts(db: Db, userId: string): Promise<{ city: string | null; point: Point | null }> {
-    const { city, ...base } = await db
-      .selectFrom('users')
-      .leftJoin('providers', 'userId', 'id')
-      .select(['city', 'baseLat as lat', 'baseLng as lng'])
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
-    return { city, point: pinOf(base) ?? (city ? cityById(city) : null) };
-  }
+/** One row: the user's city, and the point that they set out from. Someone with no profile has neither. */
+export function whereaboutsOf(
+  userId: string | Expression<string>,
+): RawBuilder<Nullable<Point & { city: string }>> {
+  return sql`(select users.city, coalesce(base_lat, cities.lat) as lat, coalesce(base_lng, cities.lng) as lng
+    from users left join providers on user_id = users.id left join cities on cities.id = users.city
+    where users.id = ${userId})`;
 }

@@ -1,12 +1,13 @@
 import type { Instant } from '@qaris/market';
-import { sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
+import type { Expression, Insertable, RawBuilder, Selectable, Updateable } from 'kysely';
+import { sql } from 'kysely';
 import type { Db, Tx } from '../../core/db/database';
 import type { Tables } from '../../core/db/tables';
 import { requestVisibleTo } from '../visibility/conditions';
 
 export type RequestRow = Selectable<Tables['requests']>;
 
-export function isOpenAt(now: Instant): RawBuilder<boolean> {
+export function isOpenAt(now: Instant | Expression<Instant>): RawBuilder<boolean> {
   return sql`(requests.status = 'open' and requests.expires_at > ${now} and not requests.is_hidden)`;
 }
 

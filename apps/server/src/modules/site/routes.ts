@@ -3,6 +3,7 @@ import type { Language } from '@qaris/market';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Db } from '../../core/db/database';
 import type { Handlers } from '../../core/http/handlers';
+import { UNGUARDED_PAGE } from '../../core/http/security-headers';
 import { found, Refusal } from '../../core/refusal';
 import type { Settings } from '../../core/settings';
 import type { Catalogue } from '../listings/catalogue';
@@ -35,7 +36,7 @@ export function serveSite(http: FastifyInstance, settings: Settings, catalogue: 
 
   for (const [path, document] of Object.entries(DOCUMENTS)) {
     // The gateway may show its return page inside a frame of its own.
-    const options = path === '/payments/return' ? { helmet: false as const } : {};
+    const options = path === '/payments/return' ? UNGUARDED_PAGE : {};
     http.get(path, options, (_, reply) =>
       send(reply, (language) => documentPage(document, language, settings.SUPPORT_EMAIL)),
     );

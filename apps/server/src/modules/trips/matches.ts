@@ -1,8 +1,9 @@
 import type { Conversation, FittingLoad, FittingTruck, Page, PageQuery } from '@qaris/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Clock } from '../../core/clock';
 import type { Database } from '../../core/db/database';
-import { highestFirst, mapPage } from '../../core/db/paging';
+import { mapPage } from '../../core/db/paging';
+import { prepared, type Slots } from '../../core/db/prepared';
 import type { Tables } from '../../core/db/tables';
 import { found } from '../../core/refusal';
 import type { Inbox } from '../chat/inbox';
@@ -11,8 +12,21 @@ import type { Notifications } from '../notifications/service';
 import type { Board } from '../requests/board';
 import { lockRequest } from '../requests/repository';
 import type { Requests } from '../requests/service';
-import { toTrader, traderColumns } from '../users/person';
-import { fitsSeenBy, type Fit } from './fits';
+import { toTrader } from '../users/person';
+import { findLoadsForTrip, findTripsForLoad, fitsSeenBy, type Fit } from './fits';
+
+const findOwnTrip = prepared((db, { id, driverId }: Slots<{ id: string; driverId: string }>) =>
+  db
+    .selectFrom('trips')
+    .select('id')
+    .where((eb) => eb.and({ id, driverId })),
+);
+const findOwnRequest = prepared((db, { id, ownerId }: Slots<{ id: string; ownerId: string }>) =>
+  db
+    .selectFrom('requests')
+    .select('id')
+    .where((eb) => eb.and({ id, ownerId })),
+);
 
 /** Brings empty trucks and the loads on their way to each other. */
 export class TripMatches {
@@ -27,18 +41,9 @@ export class TripMatches {
   ) {}
 
   async loadsFor(driverId: string, id: string, paging: PageQuery): Promise<Page<FittingLoad>> {
-    found(
-      await this.db
-        .selectFrom('trips')
-        .select('id')
-        .where((eb) => eb.and({ id, driverId }))
-        .executeTakeFirst(),
-    );
-    const { items, nextCursor } = await highestFirst(
-      this.fits(driverId).selectAll().where('tripId', '=', id),
-      [sql`-extra_km`, sql.ref('requestSeq')],
-      paging,
-    );
+    const asking = { viewerId: driverId, now: this.clock.now(), id };
+    const { items, nextCursor } = await findLoadsForTrip(this.db, asking, paging);
+    if (items.length === 0) found((await findOwnTrip(this.db, { id, driverId }))[0]);
     const requests = await this.board.byId(
       driverId,
       items.map(({ requestId }) => requestId),
@@ -54,20 +59,9 @@ export class TripMatches {
   }
 
   async trucksFor(ownerId: string, id: string, paging: PageQuery): Promise<Page<FittingTruck>> {
-    found(
-      await this.db
-        .selectFrom('requests')
-        .select('id')
-        .where((eb) => eb.and({ id, ownerId }))
-        .executeTakeFirst(),
-    );
-    const trucks = this.fits(ownerId)
-      .innerJoin('trips', 'trips.id', 'tripId')
-      .innerJoin('users', 'users.id', 'fits.driverId')
-      .selectAll('trips')
-      .select([...traderColumns(ownerId), 'extraKm'])
-      .where('requestId', '=', id);
-    const page = await highestFirst(trucks, [sql`-extra_km`, sql.ref('trips.seq')], paging);
+    const asking = { viewerId: ownerId, now: this.clock.now(), id };
+    const page = await findTripsForLoad(this.db, asking, paging);
+    if (page.items.length === 0) found((await findOwnRequest(this.db, { id, ownerId }))[0]);
     return mapPage(page, (row) => ({ ...row, driver: toTrader(row, this.links) }));
   }
 
