@@ -25,7 +25,7 @@ export function spendStatement(
   return sql`
     insert into daily_quotas select ${day}, ${key}, 1 ${source}
     on conflict (day, key) do update set used = daily_quotas.used + 1 where daily_quotas.used < ${perDay}
-    returning used`;
+    returning key`;
 }
 
 /** Limits per Riyadh day. They count inside the caller's transaction, so a rollback costs nothing. */

@@ -23,14 +23,15 @@ export function serveRoutes(
       async handler(request, reply) {
         const viewer = await viewerOf(request, authenticate);
         checkAccess(route.access, viewer);
+        const ids = pathIds(request);
         const result = await handle({
-          ...pathIds(request),
           viewer,
           query: route.query && parseInput(route.query, request.query),
           body: route.takesFile
             ? await readFile(request)
             : route.body && parseInput(route.body, request.body ?? {}),
           ip: request.ip,
+          ...ids,
         });
         return route.output ? result : reply.code(204).send();
       },

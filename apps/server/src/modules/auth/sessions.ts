@@ -1,9 +1,9 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY, HOUR, later } from '@qaris/market';
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type { Viewer } from '../../core/access';
 import type { Clock } from '../../core/clock';
+import { createBatchLoader } from '../../core/db/batch-loader';
 import type { Database, Db } from '../../core/db/database';
 import { prepared, unplanned, type Slots } from '../../core/db/prepared';
 import type { Realtime } from '../../core/realtime/realtime';
@@ -31,14 +31,10 @@ const findViewers = prepared((db, { tokenHashes }: Slots<{ tokenHashes: readonly
 );
 
 export class Sessions {
-  /** Calls that arrive together share one query. Nothing is remembered between them. */
-  private readonly viewers = new DataLoader(
-    async (tokenHashes: readonly string[]) => {
-      const rows = await findViewers(this.db, { tokenHashes });
-      return tokenHashes.map((wanted) => rows.find(({ tokenHash }) => tokenHash === wanted));
-    },
-    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
-  );
+  private readonly findViewer = createBatchLoader(async (tokenHashes: readonly string[]) => {
+    const rows = await findViewers(this.db, { tokenHashes });
+    return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+  });
 
   constructor(
     private readonly db: Database,
@@ -58,7 +54,7 @@ export class Sessions {
   async authenticate(token: string): Promise<Viewer> {
     const tokenHash = hashToken(token);
     const now = this.clock.now();
-    const session = await this.viewers.load(tokenHash);
+    const session = await this.findViewer(tokenHash);
     if (!session) throw new Refusal('signed_out');
 
     const idleFor = Date.parse(now) - Date.parse(session.lastUsedAt);

@@ -72,13 +72,12 @@ export class Inbox {
     ]);
     return rows.map((row) => {
       const last = lastMessages.find(({ conversationId }) => conversationId === row.id);
-      return {
-        ...row,
+      return Object.assign(row, {
         memberIds: row.personId ? [userId, row.personId] : [userId],
         other: row.personId ? toPerson(row as PersonRow, this.links) : null,
         listing: listings.get(row.listingId) ?? null,
         lastMessage: last ? toMessage(last, this.links) : null,
-      };
+      });
     });
   }
 }

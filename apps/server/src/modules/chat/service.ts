@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Message, NewMessage, Page, PageQuery } from '@qaris/contract';
 import type { Clock } from '../../core/clock';
-import { afterCommit, type Database, type Db, type Tx } from '../../core/db/database';
+import { createBatchLoader } from '../../core/db/batch-loader';
+import { afterCommit, type Database, type Tx } from '../../core/db/database';
 import { violates } from '../../core/db/failures';
 import { mapPage } from '../../core/db/paging';
 import type { DailyQuotas } from '../../core/quotas';
@@ -10,12 +11,22 @@ import { found, Refusal } from '../../core/refusal';
 import { uploadIdIn } from '../media/links';
 import type { Media } from '../media/service';
 import type { Notifications } from '../notifications/service';
+import {
+  DAILY_MESSAGES,
+  insertMessages,
+  type MessageInput,
+  type StoredMessage,
+} from './insert-messages';
 import { toMessage } from './messages';
 import * as repository from './repository';
-import { DAILY_MESSAGES, storeMessage, type Stored } from './store-message';
+import { storeBatch } from './store-batch';
 
 /** What is said inside a conversation. */
 export class Chat {
+  private readonly storeText = createBatchLoader((batch: readonly MessageInput[]) =>
+    storeBatch(this.db, batch),
+  );
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -85,25 +96,21 @@ export class Chat {
     id: string,
     senderId: string,
     { conversationId, clientId, text, imageUrl }: NewMessage,
-  ): Promise<Stored | undefined> {
-    const insert = async (db: Db): Promise<Stored | undefined> => {
-      const imageId = uploadIdIn(imageUrl ?? '') ?? null;
-      const [stored] = await storeMessage(db, {
-        id,
-        conversationId,
-        senderId,
-        clientId: clientId ?? id,
-        text: text ?? null,
-        imageId,
-        now: this.clock.now(),
-        ...this.quotas.counter(DAILY_MESSAGES, senderId),
-      });
-      return stored;
+  ): Promise<StoredMessage | undefined> {
+    const input: MessageInput = {
+      id,
+      conversationId,
+      senderId,
+      clientId: clientId ?? id,
+      text: text ?? null,
+      imageId: uploadIdIn(imageUrl ?? '') ?? null,
+      now: this.clock.now(),
+      ...this.quotas.counter(DAILY_MESSAGES, senderId),
     };
-    if (!imageUrl) return insert(this.db);
+    if (!imageUrl) return this.storeText(input);
 
     return this.db.transact(async (tx) => {
-      const stored = await insert(tx);
+      const [stored] = await insertMessages(tx, [input]);
       if (stored?.id === id)
         await this.media.setPhotos(tx, {
           recordId: id,
@@ -118,7 +125,7 @@ export class Chat {
 
   private announce(
     message: Message,
-    { recipientId, isNotified, senderName, listingTitle, request }: Stored,
+    { recipientId, isNotified, senderName, listingTitle, request }: StoredMessage,
   ): void {
     const { id, conversationId, senderId, createdAt } = message;
     this.realtime.tell([senderId, recipientId], 'message:new', message);

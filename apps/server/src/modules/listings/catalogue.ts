@@ -66,10 +66,9 @@ export class Catalogue {
 
   async get(viewerId: string | null, id: string): Promise<Listing> {
     const row = found((await repository.findListing(this.db, { id, viewerId }))[0]);
-    return {
-      ...toCard(row, this.links),
+    return Object.assign(toCard(row, this.links), {
       photos: row.photoIds.map((photoId) => this.links.lasting(photoId).url),
       seller: toTrader(row, this.links),
-    };
+    });
   }
 }

@@ -84,8 +84,8 @@ export function conditionsFor(
 }
 
 /** The same query in the keys of the word index, which holds up to six letters of each word. */
-export function asBeginnings(words: Criteria['words']): string {
-  return String(words).replace(/([\p{L}\d]{1,6})[\p{L}\d:*]*/gu, '$1');
+export function asBeginnings(words: string): string {
+  return words.replace(/([\p{L}\d]{1,6})[\p{L}\d:*]*/gu, '$1');
 }
 
 /** Search words hold only letters and digits, so none can be read as an operator. */

@@ -15,15 +15,15 @@ const SORT_KEYS: Record<ListingSort, string[]> = {
 };
 /** Filters that have an index for every sort, so that one plan suits all their values. */
 const INDEXED: (keyof Criteria)[] = ['category', 'city'];
-const NEAR_ROWS = 2000;
-const FARTHER_ROWS = 16_000;
+const FIRST_SCAN_LIMIT = 2000;
+const SECOND_SCAN_LIMIT = 16_000;
 
 interface Input extends Criteria {
   viewerId: string | null;
   afterRank?: string;
   afterSeq?: string;
   offset: number;
-  beginnings: string;
+  beginnings: Criteria['words'];
 }
 
 /** Everything that changes the text of the SQL. */
@@ -32,15 +32,15 @@ interface Shape {
   sort: ListingSort;
   start: 'top' | 'cursor' | 'offset';
   take: number;
-  /** How many of the next rows in order are read for the words. */
-  wordsAmong: number | 'all';
+  /** How many rows are scanned in sort order for the keywords. 'all' uses the GIN index instead. */
+  scanLimit: number | 'all';
 }
 
 type Row = CardRow & Positioned;
 
 const statements = new LRUCache<string, Statement<Input, Row>, Shape>({
   max: 2000,
-  memoMethod: (_key, _stale, { context }) => statementFor(context),
+  memoMethod: (_key, _stale, { context }) => buildStatement(context),
 });
 
 export async function searchListings(
@@ -51,84 +51,95 @@ export async function searchListings(
   const sort = search.sort ?? 'newest';
   const criteria = criteriaOf(search);
   const { after, offset, take } = sliceOf(search, SORT_KEYS[sort].length);
-  const input: Input = {
-    ...criteria,
+  const input: Input = Object.assign(criteria, {
     viewerId,
     afterRank: after?.[0],
     afterSeq: after?.at(-1),
     offset,
-    beginnings: asBeginnings(criteria.words),
-  };
+    beginnings: criteria.words && asBeginnings(String(criteria.words)),
+  });
   const used = CRITERIA.filter((name) => criteria[name] !== null);
   const start = after ? 'cursor' : offset > 0 ? 'offset' : 'top';
 
-  const run = (wordsAmong: Shape['wordsAmong']): Promise<Row[]> => {
-    const shape: Shape = { used, sort, start, take, wordsAmong };
+  const runQuery = (scanLimit: Shape['scanLimit']): Promise<Row[]> => {
+    const shape: Shape = { used, sort, start, take, scanLimit };
     return statements.memo(JSON.stringify(shape), { context: shape })(db, input);
   };
 
-  // The planner cannot tell how often words meet. Common ones fill a page from the next rows in
-  // order, and the index fetches all the matches of the rest.
-  let rows = await run(NEAR_ROWS);
+  // The planner cannot estimate how often keywords co-occur. Frequent ones fill a page from a bounded
+  // scan in sort order, and the GIN index finds the rest.
+  let rows = await runQuery(FIRST_SCAN_LIMIT);
   if (!criteria.words) return toPage(rows, search);
-  const wouldFillFarther = (rows.length * FARTHER_ROWS) / NEAR_ROWS >= take;
-  if (rows.length < take && wouldFillFarther) rows = await run(FARTHER_ROWS);
-  return toPage(rows.length < take ? await run('all') : rows, search);
+  const shouldScanMore = (rows.length * SECOND_SCAN_LIMIT) / FIRST_SCAN_LIMIT >= take;
+  if (rows.length < take && shouldScanMore) rows = await runQuery(SECOND_SCAN_LIMIT);
+  return toPage(rows.length < take ? await runQuery('all') : rows, search);
 }
 
-function statementFor(shape: Shape): Statement<Input, Row> {
-  const keys = SORT_KEYS[shape.sort].map((key) => sql.ref(`listings.${key}`));
-  const order = descending(keys);
-  const isCommon =
+function buildStatement(shape: Shape): Statement<Input, Row> {
+  const hasWords = shape.used.includes('words');
+  const canCachePlan =
     shape.take === PAGE_SIZE + 1 &&
-    shape.used.every((name) =>
-      name === 'words' ? shape.wordsAmong !== 'all' : INDEXED.includes(name),
-    );
+    shape.scanLimit !== 'all' &&
+    shape.used.every((name) => name === 'words' || INDEXED.includes(name));
+  const keys = getSortKeys(shape);
 
   return prepared(
     (db, slots: Slots<Input>) =>
       db
         .selectFrom('listings')
         .select([...CARD_COLUMNS, positionBy(keys)])
-        // Choosing the page by its keys alone spares reading the rows that it skips or sorts.
         .where(
-          sql<boolean>`seq = any(array(
-          select seq from ${matches(shape, slots, sql.join(keys), order)}
-          order by ${order} limit ${sql.lit(shape.take)}
-          ${shape.start === 'offset' ? sql`offset ${unplanned(slots.offset, 'int')}` : sql``}
-        ))`,
+          hasWords || shape.start === 'offset'
+            ? buildPageCondition(shape, slots)
+            : buildFilterCondition(shape, slots),
         )
-        .orderBy(order),
-    { planEachTime: !isCommon },
+        .orderBy(descending(keys))
+        .limit(sql.lit(shape.take)),
+    { planEachTime: !canCachePlan },
   );
 }
 
-function matches(
-  shape: Shape,
-  slots: Slots<Input>,
-  keys: RawBuilder<unknown>,
-  order: RawBuilder<unknown>,
-): RawBuilder<unknown> {
+function getSortKeys({ sort }: Shape): RawBuilder<unknown>[] {
+  return SORT_KEYS[sort].map((key) => sql.ref(`listings.${key}`));
+}
+
+/** Every condition except the keyword match. */
+function buildFilterCondition(shape: Shape, slots: Slots<Input>): RawBuilder<boolean> {
   const conditions = conditionsFor(
     (name) => slots[name],
     shape.sort === 'price_asc' ? 'cheap' : 'dear',
   );
   const cursor =
     shape.sort === 'newest' ? slots.afterSeq : sql`${slots.afterRank}, ${slots.afterSeq}`;
-  const filters = sql.join(
+  return sql.join(
     [
       listedFor(slots.viewerId),
       ...shape.used.filter((name) => name !== 'words').map((name) => conditions[name]),
-      ...(shape.start === 'cursor' ? [sql`(${keys}) < (${cursor})`] : []),
+      ...(shape.start === 'cursor' ? [sql`(${sql.join(getSortKeys(shape))}) < (${cursor})`] : []),
     ],
     sql` and `,
   );
+}
 
-  if (!shape.used.includes('words')) return sql`listings where ${filters}`;
+/** Selects the page by sort keys alone, so skipped and sorted rows are never read in full. */
+function buildPageCondition(shape: Shape, slots: Slots<Input>): RawBuilder<boolean> {
+  const matches = shape.used.includes('words')
+    ? buildKeywordSource(shape, slots)
+    : sql`listings where ${buildFilterCondition(shape, slots)}`;
+  return sql`seq = any(array(
+    select seq from ${matches}
+    order by ${descending(getSortKeys(shape))} limit ${sql.lit(shape.take)}
+    ${shape.start === 'offset' ? sql`offset ${unplanned(slots.offset, 'int')}` : sql``}
+  ))`;
+}
+
+function buildKeywordSource(shape: Shape, slots: Slots<Input>): RawBuilder<unknown> {
+  const keys = getSortKeys(shape);
   // "offset 0" hides the order from the planner, which would otherwise walk its whole index.
   const candidates =
-    shape.wordsAmong === 'all'
+    shape.scanLimit === 'all'
       ? sql`and beginnings_of(words) @@ ${slots.beginnings}::tsquery offset 0`
-      : sql`order by ${order} limit ${sql.lit(shape.wordsAmong)}`;
-  return sql`(select ${keys}, words from listings where ${filters} ${candidates}) as listings where ${conditions.words}`;
+      : sql`order by ${descending(keys)} limit ${sql.lit(shape.scanLimit)}`;
+  return sql`(select ${sql.join(keys)}, words from listings where ${buildFilterCondition(shape, slots)} ${candidates}) as listings
+    where ${conditionsFor(() => unplanned(slots.words, 'tsquery')).words}`;
 }

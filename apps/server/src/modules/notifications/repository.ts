@@ -39,20 +39,15 @@ export async function insertFor(
   return rows.map(({ userId }) => userId);
 }
 
-type MessageNotice = Record<'id' | 'conversationId' | 'senderId' | 'now', Expression<string>>;
-
 /**
- * The statement that tells of a message, for chat to run as part of its own. `readers` gives a user
- * id and a listing id. A conversation's unread notification is renewed, so there is only ever one.
+ * Builds the upsert of a notification for each row of `messages`, for use as a CTE.
+ * A conversation has at most one unread notification per user.
  */
-export function upsertMessageNotice(
-  readers: Readers,
-  { id, conversationId, senderId, now }: MessageNotice,
-): RawBuilder<unknown> {
+export function upsertMessageNotices(messages: Expression<unknown>): RawBuilder<unknown> {
   return sql`
     insert into notifications (user_id, listing_id, id, type, ref_id, actor_id, created_at)
-    select readers.*, ${id}, 'message', ${conversationId}, ${senderId}, ${now} from ${readers} as readers
-    where ${wants('readers.userId', 'message')}
+    select recipient_id, listing_id, id, 'message', conversation_id, sender_id, now from ${messages} as messages
+    where ${wants('recipientId', 'message')}
     on conflict (user_id, ref_id) where type = 'message' and not read
     do update set id = excluded.id, seq = excluded.seq, created_at = excluded.created_at
     returning id`;

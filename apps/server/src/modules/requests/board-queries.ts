@@ -3,7 +3,7 @@ import { REQUEST_LIFETIME, type Instant } from '@qaris/market';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../core/db/database';
 import { descending, preparedPages } from '../../core/db/paging';
-import { prepared, type Slots } from '../../core/db/prepared';
+import { prepared, unplanned, type Slots } from '../../core/db/prepared';
 import type { Tables } from '../../core/db/tables';
 import { PERSON_COLUMNS, type PersonRow } from '../users/person';
 import { personVisibleTo, requestVisibleTo } from '../visibility/conditions';
@@ -55,7 +55,7 @@ function shownTo(
   // Sorting first means that owners are looked up for one page, and not for a whole city.
   const sorted = sql`(
     select requests.*, distance_km, -coalesce(distance_km, 0) as nearness from requests,
-    lateral (select km_between(rough_lat, rough_lng, (select lat from viewer), (select lng from viewer))) as way (distance_km)
+    lateral (select km_between(rough_lat, rough_lng, (select lat from viewer), (select lng from viewer)) offset 0) as way (distance_km)
     where ${condition} order by ${descending(keys)})`;
   return db
     .with('viewer', () => whereaboutsOf(viewerId))
@@ -74,18 +74,19 @@ function shownTo(
     .where(requestVisibleTo(viewerId));
 }
 
-/** The open requests of a city. With none named, of the viewer's own, and any that they were told of. */
-export const findOpen = preparedPages(
-  (db, { viewerId, now, city, type }: Viewing<BoardQuery & { now: Instant }>) => {
-    const toldOf = sql`array(select ref_id from notifications
-      where ${city}::text is null and user_id = ${viewerId} and type = 'new_request'
-        and created_at > ${now}::timestamptz - ${sql.lit(`${REQUEST_LIFETIME} ms`)}::interval)`;
-    const condition = sql`${isOpenAt(now)} and owner_id <> ${viewerId} and (type = ${type}) is not false
-      and (origin_city = coalesce(${city}, (select city from viewer)) or id = any(${toldOf}))`;
-    return shownTo(db, viewerId, condition, NEAREST);
-  },
-  NEAREST,
-);
+/** Open requests in `city`. Without `city`: those in the viewer's city, and those they were notified of. */
+export const findOpen = preparedPages((db, slots: Viewing<BoardQuery & { now: Instant }>) => {
+  const { viewerId } = slots;
+  const now = unplanned(slots.now, 'timestamptz');
+  const city = unplanned(slots.city, 'text');
+  const type = unplanned(slots.type, 'text');
+  const notifiedRequestIds = sql`array(select ref_id from notifications
+      where ${city} is null and user_id = ${viewerId} and type = 'new_request'
+        and created_at > ${now} - ${sql.lit(`${REQUEST_LIFETIME} ms`)}::interval)`;
+  const condition = sql`${isOpenAt(now)} and owner_id <> ${viewerId} and (type = ${type}) is not false
+      and (origin_city = coalesce(${city}, (select city from viewer)) or id = any(${notifiedRequestIds}))`;
+  return shownTo(db, viewerId, condition, NEAREST);
+}, NEAREST);
 
 export const findInvolving = {
   owner: preparedPages(

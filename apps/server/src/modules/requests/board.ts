@@ -42,14 +42,18 @@ export class Board {
     const isOwn = row.ownerId === viewerId;
     const hasPin = row.lat !== null;
     const isPinExact = hasPin && (isOwn || row.acceptedId === viewerId);
-    return {
-      ...row,
-      ...(hasPin && !isPinExact && { lat: row.roughLat, lng: row.roughLng }),
-      isPinExact,
-      owner: toPerson(row, this.links),
-      status: row.status === 'open' && row.expiresAt <= this.clock.now() ? 'expired' : row.status,
-      photoUrl: row.photoId && this.links.signed(row.photoId).url,
-      notifiedCount: isOwn ? row.notifiedCount : null,
-    };
+    const isRough = hasPin && !isPinExact;
+    return Object.assign(
+      row as Omit<ShownRow, 'status'>,
+      {
+        lat: isRough ? row.roughLat : row.lat,
+        lng: isRough ? row.roughLng : row.lng,
+        isPinExact,
+        owner: toPerson(row, this.links),
+        status: row.status === 'open' && row.expiresAt <= this.clock.now() ? 'expired' : row.status,
+        photoUrl: row.photoId && this.links.signed(row.photoId).url,
+        notifiedCount: isOwn ? row.notifiedCount : null,
+      } as const,
+    );
   }
 }
