@@ -43,7 +43,7 @@ test('acceptance check 12: location denied', async ({ market, openPhone }) => {
   const owner = await market.member();
   const phone = await openPhone(owner, { permissions: [] });
   await phone.tap('Broke down', 'Not cooling', 'My location');
-  await phone.sees('Your location is not available');
+  await phone.sees('Location access is off');
   await phone.pickCity('Taif');
   await phone.tap('Send the request');
   await phone.sees('nobody nearby to tell', 'See matching listings');

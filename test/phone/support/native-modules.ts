@@ -65,3 +65,11 @@ jest.mock('expo-image-manipulator', () => {
     SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   };
 });
+
+jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
+
+jest.mock('expo-location', () => ({
+  requestForegroundPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+}));
+
+jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('react-native').View);

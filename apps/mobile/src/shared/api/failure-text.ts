@@ -1,6 +1,8 @@
+import { openSettings } from 'expo-linking';
 import { t } from 'i18next';
+import type { Action } from '../ui/Button';
 import { showToast } from '../ui/toast';
-import { Failure } from './failure';
+import { Failure, isFailure } from './failure';
 
 export function failureText(error: unknown): string {
   if (!(error instanceof Failure)) return t('failure.server_error');
@@ -9,6 +11,15 @@ export function failureText(error: unknown): string {
   return reason ? `${text} ${t('common.reason', { reason })}` : text;
 }
 
+/** The OS stops prompting after a denial, so only its Settings app can grant the permission. */
+export function getRecoveryAction(error: unknown): Action | undefined {
+  if (!isFailure(error, 'camera_denied', 'location_denied')) return undefined;
+  return {
+    label: t('recovery.openSettings'),
+    onPress: () => void openSettings().catch(showFailure),
+  };
+}
+
 export function showFailure(error: unknown): void {
-  showToast(failureText(error), 'danger');
+  showToast(failureText(error), 'danger', getRecoveryAction(error));
 }

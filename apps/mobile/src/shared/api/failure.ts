@@ -1,7 +1,8 @@
 import type { ErrorBody, ErrorCode } from '@qaris/contract';
 
 /** The server's codes, and those for what goes wrong before it can answer. */
-export type FailureCode = ErrorCode | 'offline' | 'timeout' | 'camera_denied' | 'no_location';
+export type FailureCode =
+  ErrorCode | 'offline' | 'timeout' | 'camera_denied' | 'location_denied' | 'no_location';
 
 export class Failure extends Error {
   constructor(

@@ -1,5 +1,5 @@
 import type { ServerToClient } from '@qaris/contract';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import type { LiveSocket } from './socket';
@@ -18,13 +18,17 @@ export function goLive(socket: LiveSocket, onTurnedAway: () => void): () => void
     useLive.setState({ isConnected: false });
     if (reason === 'io server disconnect') onTurnedAway();
   });
-  // After a gap in the signal a socket can look open for most of a minute, and be dead.
-  const stopWatching = onlineManager.subscribe(
-    (isOnline) => isOnline && socket.disconnect().connect(),
-  );
+
+  // After a network loss or a background period, a dead socket looks connected until its ping timeout.
+  const reconnectIf = (isActive: boolean): void => {
+    if (isActive) socket.disconnect().connect();
+  };
+  const unsubscribeFromNetwork = onlineManager.subscribe(reconnectIf);
+  const unsubscribeFromFocus = focusManager.subscribe(reconnectIf);
 
   return () => {
-    stopWatching();
+    unsubscribeFromNetwork();
+    unsubscribeFromFocus();
     socket.disconnect().off();
     useLive.setState({ socket: null, isConnected: false });
   };

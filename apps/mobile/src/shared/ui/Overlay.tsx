@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme';
 import { Directed } from './layout';
@@ -21,7 +21,8 @@ export function Overlay({ label, place, onClose, children }: Props): ReactNode {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // UIKit can ignore a modal that is presented during another modal's dismissal animation.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={label}
       onRequestClose={() => onClose?.()}
     >

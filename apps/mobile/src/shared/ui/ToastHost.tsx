@@ -2,6 +2,7 @@ import { radius, shadow, size, space } from '@qaris/tokens';
 import { useEffect, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styleHook } from '../theme';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -23,11 +24,19 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   // Under the top bar, where no keyboard or action bar can cover it.
   return (
-    <Row role="alert" style={[styles.toast, { top: top + size.button + space.md }]}>
+    <Row
+      role="alert"
+      style={[
+        styles.toast,
+        { top: top + size.button + space.md },
+        !toast.action && styles.passThrough,
+      ]}
+    >
       <Icon name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'} ink="onInverse" />
       <Text size="small" weight="semibold" ink="onInverse" style={styles.text}>
         {toast.text}
       </Text>
+      {toast.action && <Button isSmall look="outlined" {...toast.action} />}
     </Row>
   );
 }
@@ -41,7 +50,7 @@ const useStyles = styleHook((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.inverse,
     boxShadow: shadow.floating,
-    pointerEvents: 'none',
   },
+  passThrough: { pointerEvents: 'none' },
   text: { flex: 1 },
 }));

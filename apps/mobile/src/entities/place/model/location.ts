@@ -6,21 +6,18 @@ import { Failure, showFailure } from '@/shared/api';
 import type { Device } from '@/shared/device';
 import { nameOf } from '@/shared/i18n';
 
-const LONGEST_WAIT = 15 * SECOND;
+const POSITION_TIMEOUT = 15 * SECOND;
 
 export async function locateDevice(): Promise<Point> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
-  // With no fix, the position's promise would never settle.
-  const givingUp = new Promise<null>(
-    (resolve) => granted && setTimeout(resolve, LONGEST_WAIT, null),
-  );
-  const fix =
-    granted &&
-    (await Promise.race([
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).catch(() => null),
-      givingUp,
-    ]));
-  const point = fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
+  if (!granted) throw new Failure('location_denied');
+
+  // getCurrentPositionAsync has no timeout option, and never settles without a GPS fix.
+  const position = await Promise.race([
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).catch(() => null),
+    new Promise<null>((resolve) => setTimeout(resolve, POSITION_TIMEOUT, null)),
+  ]);
+  const point = position && { lat: position.coords.latitude, lng: position.coords.longitude };
   if (!point || !isOnMap(point)) throw new Failure('no_location');
   return point;
 }

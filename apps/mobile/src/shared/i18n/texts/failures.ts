@@ -99,6 +99,10 @@ export const failure = {
     ar: 'عندك خمسة طلبات مفتوحة. أغلق واحدًا أولًا.',
     en: 'You have five open requests. Close one first.',
   },
+  location_denied: {
+    ar: 'إذن الموقع مغلق. فعّله من إعدادات الجوال، أو حدّد مكانك من الخريطة.',
+    en: 'Location access is off. Allow it in Settings, or set a pin on the map.',
+  },
   no_location: {
     ar: 'تعذّر تحديد موقعك. ضع دبوسًا على الخريطة أو اختر المدينة.',
     en: 'Your location is not available. Set a pin on the map, or choose the city.',
@@ -168,3 +172,7 @@ export const fieldError = {
   off_map: { ar: 'الموقع خارج المملكة', en: 'That is outside Saudi Arabia' },
   unknown_upload: { ar: 'أعد رفع الصورة', en: 'Upload the photo again' },
 } as const satisfies Section<FieldErrorCode>;
+
+export const recovery = {
+  openSettings: { ar: 'الإعدادات', en: 'Settings' },
+} as const satisfies Section;
