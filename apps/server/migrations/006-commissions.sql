@@ -39,6 +39,7 @@ create table payment_sessions (
   created_at timestamptz not null
 );
 create unique index one_live_session on payment_sessions (commission_id) where is_live;
+create index on payment_sessions (commission_id);
 create index on payment_sessions (check_after) where check_after is not null;
 
 -- One press of Pay. A retry is a new attempt on the same session.

@@ -54,6 +54,7 @@ create table decisions (
 );
 create index on decisions (case_id);
 create index on decisions (created_at);
+create index on decisions (moderator_id);
 
 -- What a deleted account left unsettled. It returns to whoever signs up with the same identity.
 create table unsettled_identities (
