@@ -75,7 +75,7 @@ export function pair(make: (sign: number) => Model): Model {
   return [-1, 1].flatMap(make);
 }
 
-export function warp(model: Model, place: (point: Vector) => Vector): Model {
+function warp(model: Model, place: (point: Vector) => Vector): Model {
   return model.map((shape) => ({ ...shape, points: shape.points.map(place) }));
 }
 

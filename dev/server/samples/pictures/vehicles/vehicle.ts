@@ -24,7 +24,7 @@ function mountedUnit({ type, stripe }: Vehicle): Model {
   return move(noseUnit(unitWidth, stripe), [body.x[1], body.y[1] - unitWidth * 0.36 - 0.1, 0]);
 }
 
-export function vehicleFromAhead(vehicle: Vehicle): Model {
+function vehicleFromAhead(vehicle: Vehicle): Model {
   const size = VEHICLE_SIZES[vehicle.type];
   const flank = side(size.cab.halfWidth);
   const unitAndCab = group(mountedUnit(vehicle), cab(size.cab, vehicle.colour));
