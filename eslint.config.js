@@ -8,7 +8,7 @@ import typescript from 'typescript-eslint';
 
 /** Each list runs from low to high. A folder imports only from the rows before its own. */
 const LAYERS = {
-  '.': [['packages'], ['apps'], ['dev'], ['test', 'bench']],
+  '.': [['packages'], ['apps'], ['dev'], ['test'], ['bench']],
   packages: [
     ['market', 'tokens'],
     ['contract', 'map'],

@@ -2,7 +2,7 @@ import { expect, test as base } from '@playwright/test';
 import { Market } from '../../support/market';
 import { Phone } from './phone';
 
-function install({ apiUrl, language, session }) {
+export function install({ apiUrl, language, session }) {
   if (globalThis.top !== globalThis.self || location.protocol !== 'http:') return;
   globalThis.qarisApiUrl = apiUrl;
   if (localStorage.length > 0) return;
