@@ -1,8 +1,20 @@
 import { cityById } from '@qaris/market';
-import { dayIn, HIGHWAY } from '../support/requests';
+import { ask, dayIn, HIGHWAY, REPAIR } from '../support/requests';
 import { expect, test } from './support/fixtures';
 
 const posted = async (owner) => (await owner.listOwnRequests()).items;
+
+function dropNextPostResponse(phone) {
+  return phone.page.route('**/requests', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+}
+
+async function createOffer(market, requestId, displayName, priceSar) {
+  const provider = await market.member({ displayName });
+  const offer = await provider.makeOffer({ id: requestId, body: { priceSar } });
+  return { provider, offer };
+}
 
 test('acceptance check 6: transport request notifications', async ({ market, openPhone }) => {
   const [a, b] = [
@@ -89,9 +101,7 @@ test("a guest's breakdown goes out once from the device's spot, despite a lost r
     geolocation: { latitude: HIGHWAY.lat, longitude: HIGHWAY.lng },
   });
   await phone.page.route('**/media', (route) => route.abort(), { times: 1 });
-  await phone.page.route('**/requests', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await dropNextPostResponse(phone);
 
   await phone.tap('Broke down', 'Gas leak', 'My location', 'Add a photo');
   await phone.pickPhotos('red');
@@ -106,4 +116,83 @@ test("a guest's breakdown goes out once from the device's spot, despite a lost r
   expect(await posted(owner)).toMatchObject([
     { ...HIGHWAY, note: 'Gas leak', photoUrl: expect.any(String) },
   ]);
+});
+
+test('a request resent after a lost response and a restart is posted once', async ({
+  market,
+  openPhone,
+}) => {
+  const owner = await market.member();
+  const phone = await openPhone(owner);
+  await dropNextPostResponse(phone);
+  await phone.tap('Broke down', 'Gas leak', 'Send the request');
+  await phone.sees('may not have arrived');
+
+  await phone.launch();
+  await phone.tap('Broke down', 'Send the request');
+  await phone.sees('nobody nearby to tell');
+  expect(await posted(owner)).toMatchObject([{ note: 'Gas leak', status: 'open' }]);
+});
+
+test('a request edited after a lost response replaces the first attempt', async ({
+  market,
+  openPhone,
+}) => {
+  const owner = await market.member();
+  const phone = await openPhone(owner);
+  await dropNextPostResponse(phone);
+  await phone.tap('Broke down', 'Gas leak', 'Send the request');
+  await phone.sees('may not have arrived');
+
+  await phone.pickCity('Taif');
+  await phone.tap('Send the request');
+  await phone.sees('nobody nearby to tell');
+  expect(await posted(owner)).toMatchObject([
+    { originCity: 'taif', status: 'open' },
+    { originCity: 'riyadh', status: 'closed' },
+  ]);
+});
+
+test('a request draft is kept after leaving the form, until Start over', async ({ openPhone }) => {
+  const phone = await openPhone(null);
+  await phone.tap('Broke down', 'Gas leak', 'Back', 'Broke down');
+  await expect(phone.field('What is wrong?')).toHaveValue('Gas leak');
+
+  await phone.tap('Start over');
+  await phone.sees('Discard this draft?');
+  await phone.tap('Start over');
+  await expect(phone.field('What is wrong?')).toHaveValue('');
+});
+
+test('a posted request leaves no draft', async ({ market, openPhone }) => {
+  const phone = await openPhone(await market.member());
+  await phone.tap('Broke down', 'Gas leak', 'Send the request');
+  await phone.sees('nobody nearby to tell');
+  await phone.tap('Back', 'Broke down');
+  await expect(phone.field('What is wrong?')).toHaveValue('');
+  await expect(phone.control('Start over')).toHaveCount(0);
+});
+
+test('a post is confirmed when every later call fails', async ({ market, openPhone }) => {
+  const phone = await openPhone(await market.member());
+  await phone.page.route('**/requests/**', (route) => route.abort());
+  await phone.tap('Broke down', 'Gas leak', 'Send the request');
+  await expect(phone.control('Close the request')).toBeVisible();
+});
+
+test('a request and its offers are readable after a restart with no connection', async ({
+  market,
+  openPhone,
+}) => {
+  const owner = await market.member();
+  const { id } = await ask(market, owner, REPAIR);
+  await createOffer(market, id, 'Badr', 350);
+  const phone = await openPhone(owner, { path: `/request/${id}` });
+  await expect
+    .poll(() => phone.page.evaluate(() => localStorage.getItem('qaris.offline-copy')))
+    .toContain('Badr');
+
+  await phone.page.route(`${market.url}/**`, (route) => route.abort());
+  await phone.launch(`/request/${id}`);
+  await phone.sees('Offline', 'Badr', '350 SAR');
 });

@@ -1,9 +1,11 @@
 import { REQUEST_TYPES } from '@qaris/market';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RequestForm } from '@/features/post-request';
+import { RequestEditor } from '@/features/post-request';
 
 export function NewRequestPage(): ReactNode {
   const { type } = useLocalSearchParams();
-  return <RequestForm initialType={REQUEST_TYPES.find((known) => known === type) ?? 'transport'} />;
+  return (
+    <RequestEditor initialType={REQUEST_TYPES.find((known) => known === type) ?? 'transport'} />
+  );
 }

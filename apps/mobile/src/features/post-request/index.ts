@@ -1,2 +1,2 @@
 export * from './ui/QuickRequestButtons';
-export * from './ui/RequestForm';
+export * from './ui/RequestEditor';

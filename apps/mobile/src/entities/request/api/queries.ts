@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, queryClient, usePagedQuery, type PagedQuery } from '@/shared/api';
+import { api, KEPT_OFFLINE, queryClient, usePagedQuery, type PagedQuery } from '@/shared/api';
 
 export type RequestList = 'nearby' | 'mine' | 'answered';
 export type BoardFilters = Pick<BoardQuery, 'type' | 'city'>;
@@ -17,8 +17,10 @@ export function useRequests(list: RequestList, filters: BoardFilters): PagedQuer
     mine: api.listOwnRequests,
     answered: api.listAnsweredRequests,
   }[list];
-  return usePagedQuery(['requests', list, filters], (cursor) =>
-    load({ query: { ...filters, cursor } }),
+  return usePagedQuery(
+    ['requests', list, filters],
+    (cursor) => load({ query: { ...filters, cursor } }),
+    list === 'nearby' ? {} : KEPT_OFFLINE,
   );
 }
 
@@ -29,12 +31,16 @@ export function useRequest(id: string, viewerId: string): UseQueryResult<QuickRe
     // The count follows the post by a moment, and its event can outrun this screen.
     refetchInterval: ({ state: { data } }) =>
       data?.ownerId === viewerId && data.notifiedCount === null && SECOND,
+    // The pin and the provider's number are needed on roads with no signal.
+    ...KEPT_OFFLINE,
   });
 }
 
 export function useOffers(id: string, sort: OfferSort = 'nearest'): PagedQuery<RequestResponse> {
-  return usePagedQuery(['requests', id, 'offers', sort], (cursor) =>
-    api.listOffers({ id, query: { sort, cursor } }),
+  return usePagedQuery(
+    ['requests', id, 'offers', sort],
+    (cursor) => api.listOffers({ id, query: { sort, cursor } }),
+    KEPT_OFFLINE,
   );
 }
 

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useWaitingPhotos } from '@/entities/request';
 import { api, queryClient, useIsOnline } from '@/shared/api';
@@ -13,7 +13,9 @@ export function LatePhoto({ requestId: id }: { requestId: string }): ReactNode {
   const device = useDevice();
   const isOnline = useIsOnline();
   const uri = useWaitingPhotos((waiting) => waiting[id]);
-  const { mutate, isPending } = useMutation({
+  const isUploading = useIsMutating({ mutationKey: ['request-photo', id] }) > 0;
+  const { mutate } = useMutation({
+    mutationKey: ['request-photo', id],
     mutationFn: async (photo: string) =>
       api.setRequestPhoto({ id, body: { photoUrl: (await uploadPhoto(device, photo)).url } }),
     onSuccess(request) {
@@ -23,10 +25,12 @@ export function LatePhoto({ requestId: id }: { requestId: string }): ReactNode {
     onError: () => undefined,
   });
   useEffect(() => {
-    if (uri && isOnline) mutate(uri);
-  }, [uri, isOnline, mutate]);
+    // An upload outlives this screen, and a connection check that timed out behind it.
+    const isInFlight = queryClient.isMutating({ mutationKey: ['request-photo', id] }) > 0;
+    if (uri && isOnline && !isInFlight) mutate(uri);
+  }, [id, uri, isOnline, mutate]);
 
-  if (isPending)
+  if (isUploading)
     return <Notice icon="cloud-upload-outline" text={t('ownRequest.photoUploading')} />;
   return (
     <>

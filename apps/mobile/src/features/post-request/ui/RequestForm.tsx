@@ -1,45 +1,37 @@
-import { RequestInput } from '@qaris/contract';
-import { REQUEST_KINDS, REQUEST_TYPES, riyadhDay, type RequestType } from '@qaris/market';
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { REQUEST_KINDS, REQUEST_TYPES, type RequestType } from '@qaris/market';
+import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { useWaitingPhotos } from '@/entities/request';
-import { asMember, useMe } from '@/entities/session';
-import { api, refresh, useIsOnline } from '@/shared/api';
-import { showRefusal, useAskBeforeLeaving, useSchemaForm } from '@/shared/form';
+import { asMember } from '@/entities/session';
+import { useIsOnline } from '@/shared/api';
 import { nameOf, useT } from '@/shared/i18n';
-import { newId } from '@/shared/lib/new-id';
 import { ActionBar, Body, Button, Choices, Notice, PhotoButton, Screen } from '@/shared/ui';
+import { usePostRequest } from '../api/use-post-request';
+import { updateRequestDraft, useRequestDraft } from '../model/request-drafts';
+import { useRequestForm } from '../model/use-request-form';
 import { BreakdownFields } from './BreakdownFields';
 import { TransportFields } from './TransportFields';
 
-export function RequestForm({ initialType }: { initialType: RequestType }): ReactNode {
+interface Props {
+  initialType: RequestType;
+  onReset: () => void;
+}
+
+export function RequestForm({ initialType, onReset }: Props): ReactNode {
   const t = useT();
   const isOnline = useIsOnline();
-  // Only the first render's defaults count, so the client id stays the same through every retry.
-  const defaults = {
-    type: initialType,
-    clientId: newId(),
-    originCity: useMe().data?.city,
-    pickupDate: riyadhDay(new Date().toISOString()),
-  };
-  const form = useSchemaForm(RequestInput, defaults);
-  const [type, note, cargo] = useWatch({ control: form.control, name: ['type', 'note', 'cargo'] });
-  const [photoUri, setPhotoUri] = useState<string>();
-  const allowLeaving = useAskBeforeLeaving(Boolean(note || cargo || photoUri));
-
-  const post = useMutation({
-    mutationFn: (body: RequestInput) => api.postRequest({ body }),
-    onSuccess(request) {
-      if (request.type !== 'transport') useWaitingPhotos.setState({ [request.id]: photoUri });
-      refresh('requests');
-      allowLeaving();
-      router.replace(`/request/${request.id}`);
-    },
-    onError: (error) => showRefusal(form, error),
-  });
+  const draft = useRequestDraft(initialType);
+  const form = useRequestForm(initialType);
+  const type = useWatch({ control: form.control, name: 'type' });
+  const post = usePostRequest(initialType, form);
   const send = form.handleSubmit((request) => asMember(() => post.mutate(request)));
+
+  function renderNotice(): ReactNode {
+    if (!isOnline) return <Notice tone="warning" text={t('newRequest.offline')} />;
+    return (
+      draft?.isUnconfirmed &&
+      !post.isPending && <Notice tone="warning" text={t('newRequest.unconfirmed')} />
+    );
+  }
 
   const types = (
     <Choices
@@ -54,7 +46,20 @@ export function RequestForm({ initialType }: { initialType: RequestType }): Reac
     />
   );
   return (
-    <Screen title={t('newRequest.title')} pinned={types}>
+    <Screen
+      title={t('newRequest.title')}
+      tools={
+        draft && (
+          <Button
+            look="link"
+            label={t('post.startOver')}
+            isDisabled={post.isPending}
+            onPress={onReset}
+          />
+        )
+      }
+      pinned={types}
+    >
       <FormProvider {...form}>
         <Body>
           {type === 'transport' ? (
@@ -62,12 +67,17 @@ export function RequestForm({ initialType }: { initialType: RequestType }): Reac
           ) : (
             <BreakdownFields
               type={type}
-              photo={<PhotoButton uri={photoUri} onChange={setPhotoUri} />}
+              photo={
+                <PhotoButton
+                  uri={draft?.photoUri}
+                  onChange={(photoUri) => updateRequestDraft(initialType, { photoUri })}
+                />
+              }
             />
           )}
         </Body>
       </FormProvider>
-      <ActionBar notice={!isOnline && <Notice tone="warning" text={t('post.offline')} />}>
+      <ActionBar notice={renderNotice()}>
         <Button
           flex={1}
           label={t('newRequest.send')}

@@ -66,6 +66,14 @@ export const newRequest = {
   },
   comma: { ar: '، ', en: ', ' },
   send: { ar: 'أرسل الطلب', en: 'Send the request' },
+  offline: {
+    ar: 'النشر يحتاج اتصالًا. طلبك محفوظ، أرسله أول ما ترجع الشبكة.',
+    en: 'Posting needs a connection. Your request is saved, so send it once you are back online.',
+  },
+  unconfirmed: {
+    ar: 'لم نتأكد من وصول طلبك. أرسله مرة أخرى، ولن يتكرر.',
+    en: 'Your request may not have arrived. Send it again; it will not be posted twice.',
+  },
 } as const satisfies Section;
 
 export const place = {
