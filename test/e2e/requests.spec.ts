@@ -1,5 +1,5 @@
 import { cityById } from '@qaris/market';
-import { ask, dayIn, HIGHWAY, REPAIR } from '../support/requests';
+import { ask, dayIn, emptyReturn, HIGHWAY, REPAIR, transport } from '../support/requests';
 import { expect, test } from './support/fixtures';
 
 const posted = async (owner) => (await owner.listOwnRequests()).items;
@@ -47,6 +47,8 @@ test('acceptance check 6: transport request notifications', async ({ market, ope
   await shipper.tap('Accept');
   await shipper.sees('You have a match');
   await trucker.sees('Your offer was accepted');
+  await shipper.tap('Reopen');
+  await shipper.sees('Call off the match?');
   await shipper.tap('Reopen');
   await shipper.sees('Offers are in');
 });
@@ -195,4 +197,31 @@ test('a request and its offers are readable after a restart with no connection',
   await phone.page.route(`${market.url}/**`, (route) => route.abort());
   await phone.launch(`/request/${id}`);
   await phone.sees('Offline', 'Badr', '350 SAR');
+});
+
+test('the accepted offer moves into view above the others', async ({ market, openPhone }) => {
+  const owner = await market.member();
+  const { id } = await ask(market, owner, transport(market));
+  for (const name of ['Adel', 'Badr', 'Fahd', 'Omar', 'Saad'])
+    await createOffer(market, id, name, 900);
+  const phone = await openPhone(owner, { path: `/request/${id}` });
+  await phone.tap('Accept');
+  await expect(phone.page.getByRole('dialog')).toContainText(/Saad.*900 SAR/);
+  await phone.tap('Accept');
+  await phone.sees('Other offers');
+  await expect(phone.cards.first()).toContainText('Saad');
+  await expect(phone.cards.first()).toBeInViewport();
+});
+
+test('a returning driver who makes an offer is listed once, with a badge', async ({
+  market,
+  openPhone,
+}) => {
+  const owner = await market.member();
+  const { id } = await ask(market, owner, transport(market));
+  const { provider } = await createOffer(market, id, 'Badr', 900);
+  await provider.postTrip({ body: emptyReturn(market) });
+  const phone = await openPhone(owner, { path: `/request/${id}` });
+  await phone.sees('Returning empty your way');
+  await expect(phone.text('Badr')).toHaveCount(1);
 });

@@ -1,6 +1,7 @@
 import { pinOf, type QuickRequest } from '@qaris/contract';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import { openInMapApp, PinViewer } from '@/entities/place';
 import {
   distanceText,
@@ -16,7 +17,7 @@ import { OwnOffer, ProviderActions } from '@/features/make-offer';
 import { LatePhoto, OfferList, OwnerStatus, RequestActions } from '@/features/manage-request';
 import { RateButton } from '@/features/rate';
 import { ReportAction } from '@/features/report';
-import { FittingTrucks } from '@/features/trips';
+import { FittingTrucks, ReturnTripBadge } from '@/features/trips';
 import { useDevice } from '@/shared/device';
 import { factLine, timeAgo, useT } from '@/shared/i18n';
 import { goBack } from '@/shared/lib/navigation';
@@ -48,18 +49,27 @@ function OwnerView({ request }: { request: QuickRequest }): ReactNode {
     request.type !== 'transport' &&
     !request.photoUrl &&
     ['open', 'matched'].includes(request.status);
+  const isTransport = request.type === 'transport';
+  const body = useRef<ScrollView>(null);
+  // A status change rewrites the headline and moves the accepted offer to the top.
+  useEffect(() => {
+    body.current?.scrollTo({ y: 0 });
+  }, [request.status]);
   return (
-    <Screen title={t('request.title')}>
-      <Body>
+    <Screen title={requestLine(request)}>
+      <Body ref={body}>
         <Column gap="sm">
           <RequestPills request={request} />
           <OwnerStatus request={request} />
         </Column>
         <OfferList
           request={request}
+          renderBadge={({ id }) =>
+            isTransport && <ReturnTripBadge requestId={request.id} driverId={id} />
+          }
           underAccepted={(provider) => <RateButton trader={provider} />}
         />
-        {request.type === 'transport' && <FittingTrucks requestId={request.id} />}
+        {isTransport && <FittingTrucks requestId={request.id} />}
         <RequestFacts request={request}>
           {pin && <PinViewer pin={pin} isExact />}
           {takesPhoto && <LatePhoto requestId={request.id} />}

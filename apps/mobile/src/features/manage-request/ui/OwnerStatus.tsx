@@ -19,6 +19,8 @@ export function OwnerStatus({
 }): ReactNode {
   const t = useT();
   if (isHidden) return <Headline title={t('ownRequest.hidden')} />;
+  if (status === 'matched')
+    return <Headline title={t('ownRequest.matched')} hint={t('ownRequest.matchedHint')} />;
   if (status !== 'open') return <Headline title={t(`ownRequest.${status}`)} />;
   if (notifiedCount === 0 && responseCount === 0) {
     return (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useRequestChange } from '@/entities/request';
 import { api } from '@/shared/api';
 import { useT } from '@/shared/i18n';
-import { ActionBar, Button } from '@/shared/ui';
+import { ActionBar, askToConfirm, Button } from '@/shared/ui';
 
 export function RequestActions({
   request: { id, status, expiresAt, isHidden },
@@ -19,6 +19,14 @@ export function RequestActions({
     (copy) => router.replace(`/request/${copy.id}`),
   );
   const isOver = status === 'expired' || expiresAt <= new Date().toISOString();
+  const confirmReopen = (): void =>
+    askToConfirm({
+      icon: 'refresh',
+      title: t('ownRequest.reopenQuestion'),
+      text: t('ownRequest.reopenHint'),
+      confirmLabel: t('ownRequest.reopen'),
+      onConfirm: reopen.mutate,
+    });
   if (isHidden) return null;
   return (
     <ActionBar>
@@ -42,10 +50,10 @@ export function RequestActions({
         status !== 'open' && (
           <Button
             flex={1}
-            look="strong"
+            look="outlined"
             label={t('ownRequest.reopen')}
             isBusy={reopen.isPending}
-            onPress={reopen.mutate}
+            onPress={status === 'matched' ? confirmReopen : reopen.mutate}
           />
         )
       )}

@@ -2,15 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CallButton, PersonLine } from '@/entities/person';
+import { useOffers } from '@/entities/request';
 import { api, refresh } from '@/shared/api';
 import { useT } from '@/shared/i18n';
-import { Button, Card, Row, Section } from '@/shared/ui';
+import { Button, Card, Row, Section, Touchable } from '@/shared/ui';
 import { useFittingTrucks } from '../api/queries';
 import { DetourPill, TripLine } from './trip-parts';
 
 export function FittingTrucks({ requestId: id }: { requestId: string }): ReactNode {
   const t = useT();
-  const trucks = useFittingTrucks(id).result.data ?? [];
+  const offers = useOffers(id).result.data ?? [];
+  // A driver who has made an offer is already listed among the offers.
+  const trucks = (useFittingTrucks(id).result.data ?? []).filter(
+    ({ driver }) => !offers.some(({ responderId }) => responderId === driver.id),
+  );
   const chat = useMutation({
     mutationFn: (tripId: string) => api.chatWithDriver({ id, tripId }),
     onSuccess(conversation) {
@@ -23,7 +28,9 @@ export function FittingTrucks({ requestId: id }: { requestId: string }): ReactNo
     <Section title={t('trip.trucks')}>
       {trucks.map((truck) => (
         <Card key={truck.id}>
-          <PersonLine person={truck.driver} />
+          <Touchable role="link" onPress={() => router.push(`/seller/${truck.driver.id}`)}>
+            <PersonLine person={truck.driver} />
+          </Touchable>
           <TripLine trip={truck}>
             <DetourPill extraKm={truck.extraKm} />
           </TripLine>
@@ -32,7 +39,7 @@ export function FittingTrucks({ requestId: id }: { requestId: string }): ReactNo
             <Button
               flex={1}
               isSmall
-              look="strong"
+              look="outlined"
               icon="chatbubble-outline"
               label={t('offer.chat')}
               isBusy={chat.isPending && chat.variables === truck.id}

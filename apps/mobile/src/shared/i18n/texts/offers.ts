@@ -28,11 +28,17 @@ export const ownRequest = {
     ar: 'تم الاتفاق، نسّق التفاصيل في المحادثة',
     en: 'You have a match. Settle the details in chat',
   },
+  matchedHint: { ar: 'أغلق الطلب بعد انتهاء العمل.', en: 'Once the job is done, close it.' },
   closed: { ar: 'أغلقت هذا الطلب', en: 'You closed this request' },
   expired: { ar: 'انتهت مدة الطلب بعد 72 ساعة', en: 'This request ran out after 72 hours' },
   hidden: { ar: 'أخفى المشرف هذا الطلب', en: 'A moderator hid this request' },
   close: { ar: 'أغلق الطلب', en: 'Close the request' },
   reopen: { ar: 'أعد فتحه', en: 'Reopen' },
+  reopenQuestion: { ar: 'التراجع عن الاتفاق؟', en: 'Call off the match?' },
+  reopenHint: {
+    ar: 'يُلغى قبولك للعرض، ويعود الطلب لاستقبال العروض.',
+    en: 'The accepted offer is released, and the request takes offers again.',
+  },
   repost: { ar: 'انشره من جديد', en: 'Post it again' },
   photoUploading: { ar: 'جارٍ رفع الصورة…', en: 'The photo is on its way…' },
   photoFailed: {
@@ -44,6 +50,7 @@ export const ownRequest = {
 export const offer = {
   nearest: { ar: 'الأقرب', en: 'Nearest' },
   cheapest: { ar: 'الأقل سعرًا', en: 'Lowest price' },
+  others: { ar: 'العروض الأخرى', en: 'Other offers' },
   make: { ar: 'قدّم عرضك', en: 'Make an offer' },
   change: { ar: 'عدّل عرضك', en: 'Change offer' },
   withdraw: { ar: 'اسحب العرض', en: 'Withdraw' },
@@ -65,12 +72,13 @@ export const offer = {
   },
   noPrice: { ar: 'السعر بالاتفاق', en: 'Price to be agreed' },
   chat: { ar: 'محادثة', en: 'Chat' },
-  accept: { ar: 'اقبل العرض', en: 'Accept' },
+  accept: { ar: 'اقبل', en: 'Accept' },
+  returnsEmpty: { ar: 'راجع فاضي على طريقك', en: 'Returning empty your way' },
   accepted: { ar: 'مقبول', en: 'Accepted' },
   acceptQuestion: { ar: 'قبول عرض {{name}}؟', en: "Accept {{name}}'s offer?" },
   acceptHint: {
-    ar: 'نبلغ كل من قدّم عرضًا، ويظهر له موقعك الدقيق إن حدّدته.',
-    en: 'Everyone who offered is told. If you set a pin, this provider will see it exactly.',
+    ar: '{{price}}\nيرى وحده موقعك الدقيق إن حدّدته، ونبلغ الباقين بأنك اخترت.',
+    en: '{{price}}\nEveryone who offered is told. If you set a pin, this provider will see it exactly.',
   },
   youWon: {
     ar: 'قُبل عرضك، نسّق التفاصيل في المحادثة',
