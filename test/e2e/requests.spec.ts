@@ -37,11 +37,11 @@ test('acceptance check 6: transport request notifications', async ({ market, ope
   await trucker.openCard('Transport from Riyadh to Dammam');
   await trucker.tap('Make an offer');
   await trucker.fill({ Price: '1,400' });
-  await trucker.choose('1 hour');
+  await trucker.seesNo('I can arrive in');
   await trucker.tap('Send and open the chat');
   await expect(trucker.field('Write a message')).toBeEditable();
 
-  await shipper.sees('Badr', '1,400 SAR', 'Arrives in 1 hour');
+  await shipper.sees('Badr', '1,400 SAR');
   await shipper.tap('Accept');
   await shipper.sees("Accept Badr's offer?");
   await shipper.tap('Accept');
@@ -224,4 +224,51 @@ test('a returning driver who makes an offer is listed once, with a badge', async
   const phone = await openPhone(owner, { path: `/request/${id}` });
   await phone.sees('Returning empty your way');
   await expect(phone.text('Badr')).toHaveCount(1);
+});
+
+async function createMatchedRepair(market) {
+  const owner = await market.member();
+  const { id } = await ask(market, owner, { ...REPAIR, ...HIGHWAY });
+  const accepted = await createOffer(market, id, 'Badr', 350);
+  const rejected = await createOffer(market, id, 'Fahd', 500);
+  await owner.acceptOffer({ id, responseId: accepted.offer.id });
+  return { path: `/request/${id}`, accepted, rejected };
+}
+
+test('the accepted provider gets directions without scrolling', async ({ market, openPhone }) => {
+  const { path, accepted } = await createMatchedRepair(market);
+  const phone = await openPhone(accepted.provider, { path, viewport: { width: 320, height: 568 } });
+  await expect(phone.control('Directions')).toBeInViewport({ ratio: 1 });
+});
+
+test('a provider who was not chosen is told so on the request', async ({ market, openPhone }) => {
+  const { path, rejected } = await createMatchedRepair(market);
+  const phone = await openPhone(rejected.provider, { path });
+  await phone.sees('The customer went with someone else');
+  await expect(phone.control('Directions')).toHaveCount(0);
+});
+
+test('closing the offer sheet asks before discarding a typed price', async ({
+  market,
+  openPhone,
+}) => {
+  const { id } = await ask(market, await market.member(), REPAIR);
+  const phone = await openPhone(await market.member(), { path: `/request/${id}` });
+  await phone.tap('Make an offer', 'Close', 'Make an offer');
+  await phone.fill({ Price: '350' });
+  await phone.tap('Close');
+  await phone.sees('Leave without saving?');
+  await phone.tap('Cancel');
+  await expect(phone.field('Price')).toHaveValue('350');
+});
+
+test('an offer for a same-day job carries its arrival time', async ({ market, openPhone }) => {
+  const owner = await market.member();
+  const { id } = await ask(market, owner, REPAIR);
+  const path = `/request/${id}`;
+  const providerPhone = await openPhone(await market.member(), { path });
+  await providerPhone.tap('Make an offer');
+  await providerPhone.choose('1 hour');
+  await providerPhone.tap('Send and open the chat');
+  await (await openPhone(owner, { path })).sees('Arrives in 1 hour');
 });

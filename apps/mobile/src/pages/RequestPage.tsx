@@ -21,7 +21,7 @@ import { FittingTrucks, ReturnTripBadge } from '@/features/trips';
 import { useDevice } from '@/shared/device';
 import { factLine, timeAgo, useT } from '@/shared/i18n';
 import { goBack } from '@/shared/lib/navigation';
-import { Awaiting, Body, Button, Column, Headline, MoreMenu, Notice, Screen } from '@/shared/ui';
+import { Awaiting, Body, Column, Headline, MoreMenu, Notice, Screen } from '@/shared/ui';
 import { TraderCard } from '@/widgets/TraderCard';
 
 export function RequestPage(): ReactNode {
@@ -86,6 +86,7 @@ function ProviderView({ request }: { request: QuickRequest }): ReactNode {
   const device = useDevice();
   const pin = pinOf(request);
   const offer = useOffers(request.id).result.data?.[0];
+  const ownerCard = <TraderCard person={request.owner} />;
   const tools = (
     <MoreMenu>
       <ReportAction targetType="request" targetId={request.id} />
@@ -106,22 +107,18 @@ function ProviderView({ request }: { request: QuickRequest }): ReactNode {
           />
         </Column>
         {offer && <OwnOffer request={request} offer={offer} />}
+        {offer?.isAccepted && ownerCard}
         <RequestFacts request={request}>
           {pin && <PinViewer pin={pin} isExact={request.isPinExact} />}
-          {pin && request.isPinExact && (
-            <Button
-              isSmall
-              look="strong"
-              icon="navigate"
-              label={t('place.navigate')}
-              onPress={() => openInMapApp(device, pin)}
-            />
-          )}
         </RequestFacts>
-        <TraderCard person={request.owner} />
+        {!offer?.isAccepted && ownerCard}
         <Notice text={t('request.directDeal')} />
       </Body>
-      <ProviderActions request={request} offer={offer} />
+      <ProviderActions
+        request={request}
+        offer={offer}
+        onNavigate={pin && request.isPinExact ? () => openInMapApp(device, pin) : undefined}
+      />
     </Screen>
   );
 }

@@ -1,1 +1,2 @@
 export * from './ui/OwnOffer';
+export * from './ui/ProviderActions';

@@ -1,37 +1,48 @@
-import { OfferInput, REQUEST_LIMITS, type RequestResponse } from '@qaris/contract';
-import { typedAmount } from '@qaris/market';
+import {
+  OfferInput,
+  REQUEST_LIMITS,
+  type QuickRequest,
+  type RequestResponse,
+} from '@qaris/contract';
+import { riyadhDay, typedAmount } from '@qaris/market';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { durationText, useRequestChange } from '@/entities/request';
 import { api, refresh } from '@/shared/api';
 import { FormAmount, FormChoice, FormText, useSchemaForm } from '@/shared/form';
 import { useT } from '@/shared/i18n';
-import { Button, Sheet } from '@/shared/ui';
+import { Button, Dialog, Sheet } from '@/shared/ui';
 
 const ARRIVAL_MINUTES = [15, 30, 60, 120, 240, 480];
 
 interface Props {
-  requestId: string;
+  request: QuickRequest;
   offer?: RequestResponse;
   onClose: () => void;
 }
 
-export function OfferSheet({ requestId, offer, onClose }: Props): ReactNode {
+export function OfferSheet({ request, offer, onClose }: Props): ReactNode {
   const t = useT();
   const form = useSchemaForm(OfferInput, {
     priceSar: typedAmount(offer?.priceSar),
-    arrivalMinutes: offer?.arrivalMinutes,
-    note: offer?.note,
+    arrivalMinutes: offer?.arrivalMinutes ?? null,
+    note: offer?.note ?? '',
   });
   const send = useRequestChange(
-    (body: OfferInput) => api.makeOffer({ id: requestId, body }),
+    (body: OfferInput) => api.makeOffer({ id: request.id, body }),
     ({ conversationId }) => {
       onClose();
       refresh('conversations');
       if (!offer) router.push(`/chat/${conversationId}`);
     },
   );
+  const { isDirty } = form.formState;
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const cancelClose = (): void => setIsConfirmingClose(false);
+  // An arrival time counts from now, which means nothing for a pickup on a later day.
+  const isImmediate =
+    !request.pickupDate || request.pickupDate <= riyadhDay(new Date().toISOString());
   const action = (
     <Button
       flex={1}
@@ -41,16 +52,22 @@ export function OfferSheet({ requestId, offer, onClose }: Props): ReactNode {
     />
   );
   return (
-    <Sheet title={t('offer.yours')} actions={action} onClose={onClose}>
+    <Sheet
+      title={t('offer.yours')}
+      actions={action}
+      onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
+    >
       <FormProvider {...form}>
         <FormAmount name="priceSar" label={t('post.price')} isOptional />
-        <FormChoice
-          name="arrivalMinutes"
-          label={t('offer.arrival')}
-          isOptional
-          options={ARRIVAL_MINUTES}
-          nameOf={durationText}
-        />
+        {isImmediate && (
+          <FormChoice
+            name="arrivalMinutes"
+            label={t('offer.arrival')}
+            isOptional
+            options={ARRIVAL_MINUTES}
+            nameOf={durationText}
+          />
+        )}
         <FormText
           name="note"
           label={t('newRequest.transportNote')}
@@ -60,6 +77,18 @@ export function OfferSheet({ requestId, offer, onClose }: Props): ReactNode {
           bounds={{ max: REQUEST_LIMITS.note }}
         />
       </FormProvider>
+      {/* Not `askToConfirm`: iOS presents a modal over another only when it is nested in it. */}
+      {isConfirmingClose && (
+        <Dialog
+          icon="create-outline"
+          title={t('common.leaveQuestion')}
+          text={t('common.leaveHint')}
+          onClose={cancelClose}
+        >
+          <Button flex={1} look="outlined" label={t('common.cancel')} onPress={cancelClose} />
+          <Button flex={1} label={t('common.leave')} onPress={onClose} />
+        </Dialog>
+      )}
     </Sheet>
   );
 }

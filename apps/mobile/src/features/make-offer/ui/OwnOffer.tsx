@@ -1,10 +1,9 @@
 import type { QuickRequest, RequestResponse } from '@qaris/contract';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { OfferTerms, useRequestChange } from '@/entities/request';
 import { api } from '@/shared/api';
 import { useT } from '@/shared/i18n';
-import { ActionBar, Button, Card, Notice, Row, Section } from '@/shared/ui';
+import { askToConfirm, Button, Card, Notice, Row, Section } from '@/shared/ui';
 import { OfferSheet } from './OfferSheet';
 
 export function OwnOffer({
@@ -17,11 +16,26 @@ export function OwnOffer({
   const t = useT();
   const [isChanging, setIsChanging] = useState(false);
   const withdraw = useRequestChange(() => api.withdrawOffer({ id: request.id }));
+  const isOpen = request.status === 'open';
+  const confirmWithdraw = (): void =>
+    askToConfirm({
+      icon: 'arrow-undo',
+      tone: 'danger',
+      title: t('offer.withdrawQuestion'),
+      text: t('offer.withdrawHint'),
+      confirmLabel: t('offer.withdraw'),
+      onConfirm: withdraw.mutate,
+    });
   return (
-    <Section title={t('offer.yours')}>
-      <Card tone={offer.isAccepted ? 'success' : 'brand'}>
+    <Section title={t('offer.yours')} hint={isOpen ? t('offer.awaitingAnswer') : undefined}>
+      {!isOpen && !offer.isAccepted && (
+        <Notice
+          text={t(request.status === 'matched' ? 'offer.notChosen' : 'failure.request_not_open')}
+        />
+      )}
+      <Card tone={offer.isAccepted ? 'success' : undefined}>
         <OfferTerms offer={offer} />
-        {request.status === 'open' && (
+        {isOpen && (
           <Row>
             <Button
               flex={1}
@@ -29,7 +43,7 @@ export function OwnOffer({
               look="danger"
               label={t('offer.withdraw')}
               isBusy={withdraw.isPending}
-              onPress={withdraw.mutate}
+              onPress={confirmWithdraw}
             />
             <Button
               flex={1}
@@ -42,43 +56,8 @@ export function OwnOffer({
         )}
       </Card>
       {isChanging && (
-        <OfferSheet requestId={request.id} offer={offer} onClose={() => setIsChanging(false)} />
+        <OfferSheet request={request} offer={offer} onClose={() => setIsChanging(false)} />
       )}
     </Section>
-  );
-}
-
-export function ProviderActions({
-  request,
-  offer,
-}: {
-  request: QuickRequest;
-  offer?: RequestResponse;
-}): ReactNode {
-  const t = useT();
-  const [isOffering, setIsOffering] = useState(false);
-  if (offer)
-    return (
-      <ActionBar>
-        <Button
-          flex={1}
-          icon="chatbubble-outline"
-          label={t('offer.chat')}
-          onPress={() => router.push(`/chat/${offer.conversationId}`)}
-        />
-      </ActionBar>
-    );
-  if (request.status !== 'open')
-    return <ActionBar notice={<Notice text={t('failure.request_not_open')} />} />;
-  return (
-    <ActionBar>
-      <Button
-        flex={1}
-        label={t('offer.make')}
-        isBusy={request.hasResponded}
-        onPress={() => setIsOffering(true)}
-      />
-      {isOffering && <OfferSheet requestId={request.id} onClose={() => setIsOffering(false)} />}
-    </ActionBar>
   );
 }

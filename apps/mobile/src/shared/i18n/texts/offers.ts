@@ -54,6 +54,13 @@ export const offer = {
   make: { ar: 'قدّم عرضك', en: 'Make an offer' },
   change: { ar: 'عدّل عرضك', en: 'Change offer' },
   withdraw: { ar: 'اسحب العرض', en: 'Withdraw' },
+  withdrawQuestion: { ar: 'سحب عرضك؟', en: 'Withdraw your offer?' },
+  withdrawHint: {
+    ar: 'يمكنك تقديم عرض جديد ما دام الطلب مفتوحًا.',
+    en: 'You can make a new one while the request is open.',
+  },
+  awaitingAnswer: { ar: 'بانتظار رد صاحب الطلب.', en: "Waiting for the customer's answer." },
+  notChosen: { ar: 'اختار صاحب الطلب عرضًا آخر.', en: 'The customer went with someone else.' },
   send: { ar: 'أرسل وافتح المحادثة', en: 'Send and open the chat' },
   yours: { ar: 'عرضك', en: 'Your offer' },
   arrival: { ar: 'أصل خلال', en: 'I can arrive in' },

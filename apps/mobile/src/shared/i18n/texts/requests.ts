@@ -92,5 +92,5 @@ export const place = {
     ar: 'الموقع تقريبي حتى يُقبل عرضك.',
     en: 'The spot is approximate until your offer is accepted.',
   },
-  navigate: { ar: 'افتح في تطبيق الخرائط', en: 'Open in your map app' },
+  navigate: { ar: 'الاتجاهات', en: 'Directions' },
 } as const satisfies Section;
