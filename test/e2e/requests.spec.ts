@@ -272,3 +272,30 @@ test('an offer for a same-day job carries its arrival time', async ({ market, op
   await providerPhone.tap('Send and open the chat');
   await (await openPhone(owner, { path })).sees('Arrives in 1 hour');
 });
+
+test("the board links to the viewer's open request", async ({ market, openPhone }) => {
+  const owner = await market.member();
+  const { id } = await ask(market, owner, transport(market));
+  await createOffer(market, id, 'Badr', 900);
+  const phone = await openPhone(owner, { path: '/requests' });
+  await phone.sees(/Yours: Transport from Riyadh to Jeddah.*1 offer/);
+  await phone.tap('Track');
+  await phone.sees('Badr');
+});
+
+test('a breakdown with no pin names the only city that is told', async ({ market, openPhone }) => {
+  const phone = await openPhone(await market.member({ city: 'jazan' }));
+  await phone.tap('Broke down');
+  await phone.sees('only workshops in Jazan are told');
+});
+
+test('on duty promises requests only once a kind of work is chosen', async ({
+  market,
+  openPhone,
+}) => {
+  const phone = await openPhone(await market.member(), { path: '/provider' });
+  const dutySwitch = phone.control('On duty', 'switch');
+  await expect(dutySwitch).toContainText('Choose your kinds of work');
+  await phone.control('Repair', 'switch').click();
+  await expect(dutySwitch).toContainText('You are told of new requests');
+});

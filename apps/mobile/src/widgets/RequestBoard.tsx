@@ -1,10 +1,17 @@
 import { REQUEST_KINDS, REQUEST_TYPES } from '@qaris/market';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { RequestCard, useRequests, type BoardFilters, type RequestList } from '@/entities/request';
+import {
+  RequestCard,
+  requestLine,
+  useRequests,
+  type BoardFilters,
+  type RequestList,
+} from '@/entities/request';
 import { QuickRequestButtons } from '@/features/post-request';
 import { DutySwitch } from '@/features/provider-settings';
-import { cityName, nameOf, useT } from '@/shared/i18n';
-import { Chip, ChipRow, CitySheet, Column, PagedList } from '@/shared/ui';
+import { cityName, factLine, nameOf, useT } from '@/shared/i18n';
+import { Chip, ChipRow, CitySheet, Column, Notice, PagedList } from '@/shared/ui';
 
 export function RequestBoard({ list }: { list: RequestList }): ReactNode {
   const t = useT();
@@ -28,6 +35,25 @@ export function RequestBoard({ list }: { list: RequestList }): ReactNode {
   );
 }
 
+/** Links to the viewer's latest open request, since the tab opens on other people's. */
+function OpenRequestNotice(): ReactNode {
+  const t = useT();
+  const request = useRequests('mine', {}).result.data?.find(({ status }) => status === 'open');
+  if (!request) return null;
+  const summary = factLine(
+    requestLine(request),
+    t('request.offers', { count: request.responseCount }),
+  );
+  return (
+    <Notice
+      tone="brand"
+      icon="flash"
+      text={t('board.ownRequest', { summary })}
+      action={{ label: t('board.track'), onPress: () => router.push(`/request/${request.id}`) }}
+    />
+  );
+}
+
 function BoardControls({
   filters: { city, type },
   onChange,
@@ -39,6 +65,7 @@ function BoardControls({
   const [isChoosingCity, setIsChoosingCity] = useState(false);
   return (
     <Column gap="sm">
+      <OpenRequestNotice />
       <DutySwitch invitesNewcomers />
       <ChipRow scrolls>
         <Chip

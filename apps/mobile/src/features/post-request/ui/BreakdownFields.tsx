@@ -32,6 +32,7 @@ export function BreakdownFields({
           isGrowing
           name="note"
           label={t(`newRequest.${type}Note`)}
+          placeholder={t('newRequest.notePlaceholder')}
           bounds={{ max: REQUEST_LIMITS.note }}
         />
         <ChipRow>

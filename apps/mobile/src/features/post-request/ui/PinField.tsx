@@ -3,13 +3,19 @@ import { nearestCity, type Point } from '@qaris/market';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { PinPicker } from '@/entities/place';
-import { useT } from '@/shared/i18n';
+import { cityName, useT } from '@/shared/i18n';
 import { Field } from '@/shared/ui';
 
 export function PinField(): ReactNode {
   const t = useT();
   const { setValue, control } = useFormContext<TypedRequest>();
-  const [lat, lng, city] = useWatch({ control, name: ['lat', 'lng', 'originCity'] });
+  const [type, lat, lng, city] = useWatch({ control, name: ['type', 'lat', 'lng', 'originCity'] });
+  const currentPin = pinOf({ lat, lng });
+  // The city defaults to the profile's, which may be far from a breakdown.
+  const hint =
+    type === 'repair' && !currentPin && city
+      ? t('place.cityOnly', { city: cityName(city) })
+      : t('place.privacy');
 
   function setPin(pin: Point | null): void {
     setValue('lat', pin?.lat ?? null);
@@ -18,8 +24,8 @@ export function PinField(): ReactNode {
   }
 
   return (
-    <Field label={t('place.title')} hint={t('place.privacy')} isOptional>
-      <PinPicker pin={pinOf({ lat, lng })} city={city} onChange={setPin} />
+    <Field label={t('place.title')} hint={hint} isOptional>
+      <PinPicker pin={currentPin} city={city} onChange={setPin} />
     </Field>
   );
 }

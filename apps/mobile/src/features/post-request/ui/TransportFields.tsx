@@ -27,6 +27,7 @@ export function TransportFields(): ReactNode {
           isOptional
           name="cargo"
           label={t('request.cargo')}
+          placeholder={t('newRequest.cargoPlaceholder')}
           bounds={{ max: REQUEST_LIMITS.cargo }}
         />
         <FormNumber

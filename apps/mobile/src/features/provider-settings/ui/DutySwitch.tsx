@@ -9,11 +9,13 @@ export function DutySwitch({ invitesNewcomers }: { invitesNewcomers?: boolean })
   const t = useT();
   const { settings: provider, change } = useProvider();
   if (!provider) return null;
-  if (invitesNewcomers && provider.kinds.length + provider.listedKinds.length === 0) {
+  const hasKinds = provider.kinds.length + provider.listedKinds.length > 0;
+  const onDutyHint = hasKinds ? 'provider.onDutyHint' : 'provider.noKinds';
+  if (invitesNewcomers && !hasKinds) {
     return (
       <Notice
         icon="notifications-outline"
-        text={t('provider.noKinds')}
+        text={`${t('provider.invitation')} ${t('provider.noKinds')}`}
         action={{ label: t('provider.chooseKinds'), onPress: () => router.push('/provider') }}
       />
     );
@@ -21,7 +23,7 @@ export function DutySwitch({ invitesNewcomers }: { invitesNewcomers?: boolean })
   return (
     <Toggle
       label={t('provider.onDuty')}
-      hint={t(provider.isOnDuty ? 'provider.onDutyHint' : 'provider.offDutyHint')}
+      hint={t(provider.isOnDuty ? onDutyHint : 'provider.offDutyHint')}
       isOn={provider.isOnDuty}
       onChange={(isOnDuty) => change({ isOnDuty })}
     />

@@ -24,7 +24,7 @@ export function ProviderSettings(): ReactNode {
             <Toggle
               key={type}
               label={nameOf(REQUEST_KINDS[type])}
-              hint={isListed ? t('provider.fromListings') : undefined}
+              hint={t(isListed ? 'provider.fromListings' : `provider.${type}Hint`)}
               isOn={isListed || kinds.includes(type)}
               isDisabled={isListed}
               onChange={(isOn) =>

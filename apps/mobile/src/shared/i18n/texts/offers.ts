@@ -6,7 +6,7 @@ export const ownRequest = {
     en: 'Your request is out. Offers will appear here',
   },
   choose: { ar: 'وصلتك عروض، اختر الأنسب', en: 'Offers are in. Choose the best one' },
-  nobody: { ar: 'لم نجد من نبلغه قريبًا منك', en: 'There was nobody nearby to tell' },
+  nobody: { ar: 'لا يوجد مقدّم خدمة قريب منك الآن', en: 'There was nobody nearby to tell' },
   nobodyHint: {
     ar: 'يبقى طلبك على لوحة الطلبات. وهذه إعلانات قد تفيدك.',
     en: 'Your request stays on the board. Meanwhile, these listings may help.',
@@ -98,6 +98,8 @@ export const board = {
   trips: { ar: 'راجع فاضي', en: 'Empty returns' },
   mine: { ar: 'طلباتي', en: 'My requests' },
   answered: { ar: 'عروضي', en: 'My offers' },
+  ownRequest: { ar: 'طلبك: {{summary}}', en: 'Yours: {{summary}}' },
+  track: { ar: 'تابعه', en: 'Track' },
   myArea: { ar: 'منطقتي', en: 'My area' },
   nearbyEmpty: { ar: 'لا طلبات مفتوحة هنا الآن', en: 'No open requests here just now' },
   nearbyHint: {
@@ -125,13 +127,23 @@ export const provider = {
   onDuty: { ar: 'متاح للعمل', en: 'On duty' },
   onDutyHint: { ar: 'تصلك إشعارات الطلبات الجديدة.', en: 'You are told of new requests.' },
   offDutyHint: { ar: 'لن تصلك إشعارات الطلبات.', en: 'You are not told of new requests.' },
+  invitation: { ar: 'عندك شاحنة أو ورشة؟', en: 'Have a truck or a workshop?' },
   noKinds: {
     ar: 'اختر نوع عملك لتصلك الطلبات.',
     en: 'Choose your kinds of work to be told of requests.',
   },
   chooseKinds: { ar: 'اختر', en: 'Choose' },
   kinds: { ar: 'نوع العمل', en: 'Kinds of work' },
-  fromListings: { ar: 'تصلك تلقائيًا بسبب إعلاناتك.', en: 'Always on, because of your listings.' },
+  transportHint: { ar: 'حمولات تنطلق من مدينتك.', en: 'Loads that leave from your city.' },
+  repairHint: {
+    ar: 'أعطال في مدينتك وعلى الطرق حولها.',
+    en: 'Breakdowns in and around your city.',
+  },
+  partHint: { ar: 'قطع مطلوبة في مدينتك.', en: 'Parts needed in your city.' },
+  fromListings: {
+    ar: 'مفعّل دائمًا لأنك أعلنت في هذا المجال.',
+    en: 'Always on, because of your listings.',
+  },
   basePoint: { ar: 'نقطة انطلاقك', en: 'Base point' },
   basePointHint: {
     ar: 'نحسب منها المسافات ولا يراها أحد. من دونها نعتمد وسط مدينتك.',

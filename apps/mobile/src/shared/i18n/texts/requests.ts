@@ -56,6 +56,8 @@ export const newRequest = {
   transportNote: { ar: 'ملاحظات', en: 'Notes' },
   repairNote: { ar: 'ما العطل؟', en: 'What is wrong?' },
   partNote: { ar: 'ما القطعة المطلوبة؟', en: 'Which part do you need?' },
+  notePlaceholder: { ar: 'اكتب، أو اختر من تحت', en: 'Type, or pick below' },
+  cargoPlaceholder: { ar: 'دواجن، ألبان…', en: 'Poultry, dairy…' },
   repairChoices: {
     ar: 'ما يبرّد|التبريد ضعيف|تهريب فريون|يفصل|ما يشتغل|بنشر',
     en: "Not cooling|Weak cooling|Gas leak|Cuts out|Won't start|Flat tyre",
@@ -80,9 +82,13 @@ export const place = {
   title: { ar: 'الموقع', en: 'Location' },
   useMine: { ar: 'موقعي الحالي', en: 'My location' },
   setOnMap: { ar: 'من الخريطة', en: 'Set on the map' },
-  tapHint: { ar: 'اضغط على الخريطة لوضع الدبوس.', en: 'Tap the map to set the pin.' },
+  tapHint: { ar: 'اضغط على الخريطة لتحديد الموقع.', en: 'Tap the map to set the pin.' },
   confirm: { ar: 'اعتمد الموقع', en: 'Use this spot' },
-  near: { ar: 'الدبوس قرب {{city}}', en: 'Pinned near {{city}}' },
+  near: { ar: 'الموقع قرب {{city}}', en: 'Pinned near {{city}}' },
+  cityOnly: {
+    ar: 'على الطريق؟ حدّد موقعك، وإلا وصل طلبك لورش {{city}} فقط.',
+    en: 'On the road? Set your location, or only workshops in {{city}} are told.',
+  },
   privacy: {
     ar: 'موقعك الدقيق لا يراه إلا من تقبل عرضه.',
     en: 'Only the provider you accept sees the exact spot.',
