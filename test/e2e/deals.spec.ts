@@ -93,3 +93,18 @@ test('acceptance check 4: generate description', async ({ market, openPhone }) =
   await phone.sees('The description could not be written');
   await expect(phone.field('Description')).toHaveValue('My own words');
 });
+
+test('closing a deal returns to the My listings screen that opened it', async ({
+  market,
+  openPhone,
+}) => {
+  const seller = await market.member();
+  await seller.post({ title: 'Hino lorry', priceSar: 125_000 });
+  const phone = await openPhone(seller, { path: '/account' });
+  await phone.tap('My listings');
+  await phone.openCard('Hino lorry');
+  await phone.tap('Mark sold', 'Confirm the deal');
+  await phone.sees('Commission due: 1,250.00 SAR');
+  await phone.tap('Back');
+  await expect(phone.control('Account', 'tab')).toBeVisible();
+});

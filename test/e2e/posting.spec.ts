@@ -180,7 +180,7 @@ test('an owner edits a listing, then deletes it', async ({ market, openPhone }) 
 
   await phone.tap('Edit');
   await phone.fill({ Price: '140k' });
-  await phone.tap('Next', 'Save');
+  await phone.tap('Save');
   await phone.sees('Changes saved', '140,000 SAR');
   expect(await owner.getListing({ id })).toMatchObject({
     priceSar: '140000.00',
@@ -191,4 +191,14 @@ test('an owner edits a listing, then deletes it', async ({ market, openPhone }) 
   await phone.sees('Delete this listing?');
   await phone.tap('Delete');
   await phone.sees('You have no active listings');
+});
+
+test("a copied listing offers to change the original's photos", async ({ market, openPhone }) => {
+  const owner = await market.member();
+  await owner.post();
+  const phone = await openPhone(owner, { path: '/my-listings' });
+  await phone.tap('Copy to a new listing');
+  await phone.sees('The photos are from the original listing');
+  await phone.tap('Change');
+  await expect(phone.control('Photo 1 of 1')).toBeVisible();
 });

@@ -32,7 +32,7 @@ export function CloseDealSheet({
     >
       {enquirers.length > 0 && (
         <Field label={t('rating.buyer')} hint={t('rating.buyerHint')} isOptional>
-          <ChipRow scrolls>
+          <ChipRow>
             {enquirers.map((person) => (
               <Chip
                 key={person.id}

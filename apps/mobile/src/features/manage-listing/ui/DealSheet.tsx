@@ -72,14 +72,15 @@ export function DealSheet({
           <TextField
             label={t(`periodCount.${ratePeriod}`)}
             inputMode="numeric"
+            selectTextOnFocus
             after={`× ${sar(rate)}`}
             value={periods}
             onChangeText={(typed) => totalFor(rate, typed)}
           />
         )}
-        <FormAmount name="dealAmountSar" label={t('deal.amount')} />
-        {children}
+        <FormAmount name="dealAmountSar" label={t('deal.amount')} selectTextOnFocus />
         {amount && <Totals dealAmountSar={amount} amountSar={commissionOn(amount)} />}
+        {children}
       </FormProvider>
     </Sheet>
   );

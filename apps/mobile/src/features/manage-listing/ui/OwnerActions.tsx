@@ -12,7 +12,7 @@ import { CloseDealSheet } from './CloseDealSheet';
 import { RelistButton } from './RelistButton';
 
 function showDeals(): void {
-  router.replace('/my-listings?tab=closed');
+  router.dismissTo('/my-listings?tab=closed');
 }
 
 export function OwnerActions({ listing }: { listing: Listing }): ReactNode {

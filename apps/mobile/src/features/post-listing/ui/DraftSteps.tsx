@@ -31,15 +31,19 @@ export function DraftSteps({ draft, listing, onStartOver }: Props): ReactNode {
   const isOnline = useIsOnline();
   const [lacksPhotos, setLacksPhotos] = useState(false);
   const isLast = step === 'description';
+  // An edit opens on the details, and most end there with a new price.
+  const isEditingDetails = listing !== undefined && step === 'details';
+  const canPublish = isLast || isEditingDetails;
+  const hasCopiedPhotos = !listing && photos.some(({ hasCopy }) => !hasCopy);
   const isWaitingForPhotos = uploads !== 'done' || isAddingPhotos;
   const move = (by: number): void => draft.change({ step: STEPS[STEPS.indexOf(step) + by] });
 
-  function advance(): void {
+  function submitStep(shouldPublish: boolean): void {
     setLacksPhotos(photos.length === 0);
     if (photos.length === 0) return draft.change({ step: 'photos' });
     if (step === 'photos') return move(1);
     void form.handleSubmit(
-      (details) => (isLast ? publish.mutate(details) : move(1)),
+      (details) => (shouldPublish ? publish.mutate(details) : move(1)),
       ({ description, ...others }) => {
         draft.change({
           step: description && Object.keys(others).length === 0 ? 'description' : 'details',
@@ -61,7 +65,7 @@ export function DraftSteps({ draft, listing, onStartOver }: Props): ReactNode {
           action={{ label: t('common.retry'), onPress: () => retryFailedUploads(draft) }}
         />
       );
-    return isLast && isWaitingForPhotos && <Notice text={t('post.waitForPhotos')} />;
+    return canPublish && isWaitingForPhotos && <Notice text={t('post.waitForPhotos')} />;
   }
 
   const title = t(listing ? 'post.editTitle' : 'post.title');
@@ -83,6 +87,13 @@ export function DraftSteps({ draft, listing, onStartOver }: Props): ReactNode {
         <Body key={step}>
           {step === 'category' && <CategoryStep onChosen={() => move(1)} />}
           {step === 'photos' && <PhotosStep draft={draft} />}
+          {step === 'details' && hasCopiedPhotos && (
+            <Notice
+              icon="copy-outline"
+              text={t('post.copiedPhotos')}
+              action={{ label: t('post.changePhotos'), onPress: () => move(-1) }}
+            />
+          )}
           {step === 'details' && <DetailsStep listing={listing} />}
           {step === 'description' && <DescriptionStep photos={photos} listing={listing} />}
         </Body>
@@ -90,12 +101,20 @@ export function DraftSteps({ draft, listing, onStartOver }: Props): ReactNode {
       {step !== 'category' && (
         <ActionBar notice={notice()}>
           <Button flex={1} look="outlined" label={t('common.previous')} onPress={() => move(-1)} />
+          {isEditingDetails && (
+            <Button
+              flex={1}
+              look="outlined"
+              label={t('common.next')}
+              onPress={() => submitStep(false)}
+            />
+          )}
           <Button
-            flex={2}
-            label={t(!isLast ? 'common.next' : listing ? 'common.save' : 'post.publish')}
-            isDisabled={isLast && (!isOnline || isWaitingForPhotos)}
+            flex={isEditingDetails ? 1 : 2}
+            label={t(!canPublish ? 'common.next' : listing ? 'common.save' : 'post.publish')}
+            isDisabled={canPublish && (!isOnline || isWaitingForPhotos)}
             isBusy={publish.isPending}
-            onPress={advance}
+            onPress={() => submitStep(canPublish)}
           />
         </ActionBar>
       )}

@@ -18,7 +18,7 @@ export const deal = {
   amount: { ar: 'قيمة الصفقة', en: 'Deal amount' },
   commission: { ar: 'عمولة قارس', en: 'Commission' },
   terms: {
-    ar: '1% وأقلها ريال، شاملة أي ضريبة.',
+    ar: '1% بحد أدنى ريال واحد، شاملة الضريبة إن وُجدت.',
     en: '1%, at least 1.00 SAR, with any VAT included.',
   },
   confirm: { ar: 'أكّد الصفقة', en: 'Confirm the deal' },
@@ -59,8 +59,14 @@ export const paymentFailure = {
     ar: 'رفض البنك العملية. جرّب بطاقة أخرى.',
     en: 'The bank declined it. Try another card.',
   },
-  insufficient_funds: { ar: 'رصيد البطاقة لا يكفي.', en: 'The card does not have enough funds.' },
-  expired_card: { ar: 'البطاقة منتهية.', en: 'The card has expired.' },
+  insufficient_funds: {
+    ar: 'رصيد البطاقة لا يكفي. جرّب بطاقة أخرى.',
+    en: 'The card does not have enough funds. Try another card.',
+  },
+  expired_card: {
+    ar: 'البطاقة منتهية. جرّب بطاقة أخرى.',
+    en: 'The card has expired. Try another card.',
+  },
   not_authenticated: {
     ar: 'لم يكتمل التحقق لدى البنك.',
     en: "The bank's security check was not completed.",

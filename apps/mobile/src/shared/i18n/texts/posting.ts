@@ -50,7 +50,7 @@ export const post = {
     ar: 'اتركه فارغًا ليظهر «على السوم».',
     en: 'Leave it empty to show "Open to offers".',
   },
-  ratePeriod: { ar: 'مدة السعر', en: 'Rate period' },
+  ratePeriod: { ar: 'طريقة التسعير', en: 'Rate period' },
   cargoPlaceholder: { ar: 'دواجن مجمدة، ألبان، أدوية…', en: 'Frozen poultry, dairy, medicine…' },
   routePlaceholder: { ar: 'الرياض - جدة', en: 'Riyadh - Jeddah' },
   specsHint: {
@@ -79,6 +79,11 @@ export const post = {
   startOver: { ar: 'ابدأ من جديد', en: 'Start over' },
   startOverQuestion: { ar: 'حذف المسودة؟', en: 'Discard this draft?' },
   copy: { ar: 'انسخه لإعلان جديد', en: 'Copy to a new listing' },
+  copiedPhotos: {
+    ar: 'الصور منسوخة من إعلانك السابق.',
+    en: 'The photos are from the original listing.',
+  },
+  changePhotos: { ar: 'غيّرها', en: 'Change' },
   replaceDraft: { ar: 'استبدال مسودتك الحالية؟', en: 'Replace your current draft?' },
   startOverHint: {
     ar: 'يُحذف ما كتبته وما أضفته من صور.',
