@@ -25,6 +25,20 @@ test('acceptance check 7: commission flow', async ({ market, openPhone }) => {
     .toContain('Receipt number: 100001');
 });
 
+test("a receipt's reference can be copied", async ({ market, openPhone }) => {
+  const { seller, id } = await market.deal();
+  const phone = await openPhone(seller, {
+    path: `/commission/${id}?pay=now`,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await atTheGateway(phone, 'Approve');
+  await phone.tap('Copy the reference');
+  const { gatewayRef } = await seller.getCommission({ id });
+  await expect
+    .poll(() => phone.page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(gatewayRef);
+});
+
 test('a payment is declined, left, come back to, retried and paid', async ({
   market,
   openPhone,

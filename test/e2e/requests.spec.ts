@@ -50,7 +50,7 @@ test('acceptance check 6: transport request notifications', async ({ market, ope
   await shipper.tap('Reopen');
   await shipper.sees('Call off the match?');
   await shipper.tap('Reopen');
-  await shipper.sees('Offers are in');
+  await shipper.sees('Your first offer is in');
 });
 
 test('acceptance check 12: location denied', async ({ market, openPhone }) => {
@@ -298,4 +298,16 @@ test('on duty promises requests only once a kind of work is chosen', async ({
   await expect(dutySwitch).toContainText('Choose your kinds of work');
   await phone.control('Repair', 'switch').click();
   await expect(dutySwitch).toContainText('You are told of new requests');
+});
+
+test('a photo added offline uploads when the connection returns', async ({ market, openPhone }) => {
+  const owner = await market.member();
+  const { id } = await ask(market, owner, REPAIR);
+  const phone = await openPhone(owner, { path: `/request/${id}` });
+  await phone.tap('Add a photo');
+  await phone.setOffline(true);
+  await phone.pickPhotos('red');
+  await phone.sees('The photo uploads once you are back online');
+  await phone.setOffline(false);
+  await expect(phone.control(/^Photo$/)).toBeVisible();
 });

@@ -21,7 +21,7 @@ import { FittingTrucks, ReturnTripBadge } from '@/features/trips';
 import { useDevice } from '@/shared/device';
 import { factLine, timeAgo, useT } from '@/shared/i18n';
 import { goBack } from '@/shared/lib/navigation';
-import { Awaiting, Body, Column, Headline, MoreMenu, Notice, Screen } from '@/shared/ui';
+import { Awaiting, Body, Column, Headline, MoreMenu, Notice, Screen, Section } from '@/shared/ui';
 import { TraderCard } from '@/widgets/TraderCard';
 
 export function RequestPage(): ReactNode {
@@ -70,10 +70,14 @@ function OwnerView({ request }: { request: QuickRequest }): ReactNode {
           underAccepted={(provider) => <RateButton trader={provider} />}
         />
         {isTransport && <FittingTrucks requestId={request.id} />}
-        <RequestFacts request={request}>
-          {pin && <PinViewer pin={pin} isExact />}
-          {takesPhoto && <LatePhoto requestId={request.id} />}
-        </RequestFacts>
+        <Section title={t('ownRequest.summary')}>
+          <Column gap="lg">
+            <RequestFacts request={request}>
+              {pin && <PinViewer pin={pin} isExact />}
+              {takesPhoto && <LatePhoto requestId={request.id} />}
+            </RequestFacts>
+          </Column>
+        </Section>
         <Notice text={t('request.directDeal')} />
       </Body>
       <RequestActions request={request} />

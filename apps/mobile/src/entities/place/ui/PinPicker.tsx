@@ -39,7 +39,6 @@ export function PinPicker(props: Props): ReactNode {
           onPress={locate.mutate}
         />
         <Button
-          flex={1}
           isSmall
           look="outlined"
           icon="map-outline"

@@ -1,4 +1,5 @@
 import type { QuickRequest } from '@qaris/contract';
+import { space } from '@qaris/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { cityName, dayName, factLine, measure, timeAgo, useT } from '@/shared/i18n';
@@ -22,14 +23,10 @@ export function RequestCard({
   return (
     <Card
       tone={needsAnswer ? 'brand' : undefined}
+      style={{ gap: space.sm }}
       onPress={() => router.push(`/request/${request.id}`)}
     >
-      <Row spreads align="flex-start">
-        <RequestPills request={request} />
-        <Text size="caption" ink="textFaint">
-          {timeAgo(request.createdAt)}
-        </Text>
-      </Row>
+      <RequestPills request={request} />
       {destination ? (
         <RouteLine stops={[cityName(originCity), cityName(destination)]} />
       ) : (
@@ -37,15 +34,19 @@ export function RequestCard({
           {note}
         </Text>
       )}
+      <Text size="small" ink="textSoft">
+        {factLine(
+          pickupDate ? dayName(pickupDate) : cityName(originCity),
+          tons !== null && measure(tons, 'tons'),
+          !isOwn && distanceKm ? distanceText(distanceKm) : null,
+          cargo,
+        )}
+      </Text>
+      {children}
       <Row>
         <Column fills>
-          <Text size="small" ink="textSoft">
-            {factLine(
-              pickupDate ? dayName(pickupDate) : cityName(originCity),
-              tons !== null && measure(tons, 'tons'),
-              cargo,
-              !isOwn && distanceKm ? distanceText(distanceKm) : null,
-            )}
+          <Text size="caption" ink="textFaint">
+            {timeAgo(request.createdAt)}
           </Text>
         </Column>
         <Text size="small" weight="semibold" ink="brand">
@@ -55,7 +56,6 @@ export function RequestCard({
         </Text>
         <Icon name="chevron-forward" size={16} ink="brand" />
       </Row>
-      {children}
     </Card>
   );
 }

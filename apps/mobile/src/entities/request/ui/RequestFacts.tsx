@@ -4,6 +4,7 @@ import { radius } from '@qaris/tokens';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { cityName, dayName, measure, nameOf, useT } from '@/shared/i18n';
+import { useColors } from '@/shared/theme';
 import { Card, PhotoViewer, RouteLine, Text, Tiles, Touchable } from '@/shared/ui';
 
 /** Everything that a request says. Its children stand under the place. */
@@ -15,6 +16,7 @@ export function RequestFacts({
   children?: ReactNode;
 }): ReactNode {
   const t = useT();
+  const colors = useColors();
   const [isViewing, setIsViewing] = useState(false);
   const { originCity, destination, pickupDate, tons, cargo, unitBrand, alarmCode, note, photoUrl } =
     request;
@@ -39,7 +41,11 @@ export function RequestFacts({
             <Image
               source={photoUrl}
               accessibilityLabel=""
-              style={{ aspectRatio: 16 / 9, borderRadius: radius.control }}
+              style={{
+                aspectRatio: 16 / 9,
+                borderRadius: radius.control,
+                backgroundColor: colors.hairline,
+              }}
             />
           </Touchable>
         )}

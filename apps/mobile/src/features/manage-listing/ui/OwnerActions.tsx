@@ -57,7 +57,7 @@ export function OwnerActions({ listing }: { listing: Listing }): ReactNode {
         onPress={() => router.push(`/edit/${id}`)}
       />
       {canChangeStatus('close', status) && (
-        <Button flex={1.6} label={t(`markClosed.${dealKind}`)} onPress={() => setIsClosing(true)} />
+        <Button flex={2.1} label={t(`markClosed.${dealKind}`)} onPress={() => setIsClosing(true)} />
       )}
       {canChangeStatus('relist', status) && <RelistButton id={id} isMain />}
       {isClosing && (

@@ -14,7 +14,7 @@ export function RelistButton({ id, isMain }: { id: string; isMain?: boolean }): 
   });
   return (
     <Button
-      flex={isMain ? 1.6 : undefined}
+      flex={isMain ? 2.1 : undefined}
       look={isMain ? 'main' : 'link'}
       label={t('deal.relist')}
       isBusy={isPending}

@@ -32,6 +32,8 @@ export function LatePhoto({ requestId: id }: { requestId: string }): ReactNode {
 
   if (isUploading)
     return <Notice icon="cloud-upload-outline" text={t('ownRequest.photoUploading')} />;
+  if (uri && !isOnline)
+    return <Notice icon="cloud-offline-outline" text={t('ownRequest.photoQueued')} />;
   return (
     <>
       {uri && (

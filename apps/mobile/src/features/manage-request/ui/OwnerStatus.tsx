@@ -35,9 +35,10 @@ export function OwnerStatus({
       </>
     );
   }
+  const offersHeadline = responseCount === 1 ? 'ownRequest.firstOffer' : 'ownRequest.choose';
   return (
     <Headline
-      title={t(responseCount > 0 ? 'ownRequest.choose' : 'ownRequest.searching')}
+      title={t(responseCount > 0 ? offersHeadline : 'ownRequest.searching')}
       hint={
         notifiedCount === null
           ? t('ownRequest.telling')

@@ -27,35 +27,35 @@ export function RequestActions({
       confirmLabel: t('ownRequest.reopen'),
       onConfirm: reopen.mutate,
     });
+  const canClose = status === 'open' || status === 'matched';
   if (isHidden) return null;
   return (
     <ActionBar>
-      {(status === 'open' || status === 'matched') && (
+      {!isOver && status !== 'open' && (
         <Button
           flex={1}
+          look="outlined"
+          label={t('ownRequest.reopen')}
+          isBusy={reopen.isPending}
+          onPress={status === 'matched' ? confirmReopen : reopen.mutate}
+        />
+      )}
+      {canClose && (
+        <Button
+          flex={isOver ? 1 : 2}
           look="outlined"
           label={t('ownRequest.close')}
           isBusy={close.isPending}
           onPress={close.mutate}
         />
       )}
-      {isOver ? (
+      {isOver && (
         <Button
           flex={1}
           label={t('ownRequest.repost')}
           isBusy={repost.isPending}
           onPress={repost.mutate}
         />
-      ) : (
-        status !== 'open' && (
-          <Button
-            flex={1}
-            look="outlined"
-            label={t('ownRequest.reopen')}
-            isBusy={reopen.isPending}
-            onPress={status === 'matched' ? confirmReopen : reopen.mutate}
-          />
-        )
       )}
     </ActionBar>
   );

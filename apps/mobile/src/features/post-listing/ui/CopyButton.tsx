@@ -28,7 +28,7 @@ export function CopyButton({ listingId: id }: { listingId: string }): ReactNode 
       icon: 'copy-outline',
       title: t('post.replaceDraft'),
       text: t('post.startOverHint'),
-      confirmLabel: t('post.copy'),
+      confirmLabel: t('post.replace'),
       onConfirm: copy.mutate,
     });
   }

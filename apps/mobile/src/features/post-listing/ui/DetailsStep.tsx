@@ -19,6 +19,9 @@ export function DetailsStep({ listing }: { listing?: Listing }): ReactNode {
   return (
     <>
       <FormText
+        multiline
+        isGrowing
+        submitBehavior="blurAndSubmit"
         name="title"
         label={t('post.titleLabel')}
         placeholder={t(`titleExample.${categoryId}`)}

@@ -89,6 +89,7 @@ export function DraftSteps({ draft, listing, onStartOver }: Props): ReactNode {
           {step === 'photos' && <PhotosStep draft={draft} />}
           {step === 'details' && hasCopiedPhotos && (
             <Notice
+              tone="cold"
               icon="copy-outline"
               text={t('post.copiedPhotos')}
               action={{ label: t('post.changePhotos'), onPress: () => move(-1) }}

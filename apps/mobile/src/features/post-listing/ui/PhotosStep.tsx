@@ -39,6 +39,7 @@ export function PhotosStep({ draft }: { draft: DraftHandle }): ReactNode {
         <Button
           flex={1}
           look="outlined"
+          isSmall
           icon="camera-outline"
           label={t('photo.camera')}
           isDisabled={cannotAdd}
@@ -47,6 +48,7 @@ export function PhotosStep({ draft }: { draft: DraftHandle }): ReactNode {
         <Button
           flex={1}
           look="outlined"
+          isSmall
           icon="images-outline"
           label={t('photo.library')}
           isDisabled={cannotAdd}

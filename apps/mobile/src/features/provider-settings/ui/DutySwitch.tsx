@@ -14,6 +14,7 @@ export function DutySwitch({ invitesNewcomers }: { invitesNewcomers?: boolean })
   if (invitesNewcomers && !hasKinds) {
     return (
       <Notice
+        tone="cold"
         icon="notifications-outline"
         text={`${t('provider.invitation')} ${t('provider.noKinds')}`}
         action={{ label: t('provider.chooseKinds'), onPress: () => router.push('/provider') }}

@@ -48,6 +48,7 @@ export const payment = {
     en: 'You are offline. Paying needs a connection.',
   },
   reference: { ar: 'المرجع', en: 'Reference' },
+  copyReference: { ar: 'انسخ المرجع', en: 'Copy the reference' },
   receipt: { ar: 'الإيصال', en: 'Receipt' },
   receiptNumber: { ar: 'رقم الإيصال', en: 'Receipt number' },
   paidAt: { ar: 'تاريخ الدفع', en: 'Paid on' },

@@ -5,7 +5,9 @@ export const ownRequest = {
     ar: 'طلبك منشور، وبانتظار أول عرض',
     en: 'Your request is out. Offers will appear here',
   },
+  firstOffer: { ar: 'وصلك أول عرض', en: 'Your first offer is in' },
   choose: { ar: 'وصلتك عروض، اختر الأنسب', en: 'Offers are in. Choose the best one' },
+  summary: { ar: 'ما طلبته', en: 'What you asked for' },
   nobody: { ar: 'لا يوجد مقدّم خدمة قريب منك الآن', en: 'There was nobody nearby to tell' },
   nobodyHint: {
     ar: 'يبقى طلبك على لوحة الطلبات. وهذه إعلانات قد تفيدك.',
@@ -41,6 +43,10 @@ export const ownRequest = {
   },
   repost: { ar: 'انشره من جديد', en: 'Post it again' },
   photoUploading: { ar: 'جارٍ رفع الصورة…', en: 'The photo is on its way…' },
+  photoQueued: {
+    ar: 'نرفع الصورة أول ما ترجع الشبكة.',
+    en: 'The photo uploads once you are back online.',
+  },
   photoFailed: {
     ar: 'أُرسل الطلب، لكن الصورة لم تُرفع.',
     en: 'The request is out, but its photo did not upload.',
@@ -84,7 +90,7 @@ export const offer = {
   accepted: { ar: 'مقبول', en: 'Accepted' },
   acceptQuestion: { ar: 'قبول عرض {{name}}؟', en: "Accept {{name}}'s offer?" },
   acceptHint: {
-    ar: '{{price}}\nيرى وحده موقعك الدقيق إن حدّدته، ونبلغ الباقين بأنك اخترت.',
+    ar: '{{price}}\nنبلغ أصحاب العروض باختيارك، وإن حدّدت موقعك فسيظهر له بدقة.',
     en: '{{price}}\nEveryone who offered is told. If you set a pin, this provider will see it exactly.',
   },
   youWon: {
@@ -103,8 +109,8 @@ export const board = {
   myArea: { ar: 'منطقتي', en: 'My area' },
   nearbyEmpty: { ar: 'لا طلبات مفتوحة هنا الآن', en: 'No open requests here just now' },
   nearbyHint: {
-    ar: 'جرّب مدينة أخرى، أو اختر نوع عملك لتصلك الطلبات فور نشرها.',
-    en: 'Try another city, or choose your kinds of work to hear of new ones at once.',
+    ar: 'جرّب مدينة أخرى، أو نوعًا آخر من الطلبات.',
+    en: 'Try another city, or another kind of request.',
   },
   mineEmpty: { ar: 'لم ترسل أي طلب', en: 'You have sent no requests' },
   mineHint: {

@@ -84,6 +84,7 @@ export const post = {
     en: 'The photos are from the original listing.',
   },
   changePhotos: { ar: 'غيّرها', en: 'Change' },
+  replace: { ar: 'استبدلها', en: 'Replace' },
   replaceDraft: { ar: 'استبدال مسودتك الحالية؟', en: 'Replace your current draft?' },
   startOverHint: {
     ar: 'يُحذف ما كتبته وما أضفته من صور.',
