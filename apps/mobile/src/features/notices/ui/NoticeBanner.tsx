@@ -15,10 +15,12 @@ export function NoticeBanner(): ReactNode {
   const currentPath = usePathname();
   const [notice, setNotice] = useState<Notification | null>(null);
 
-  // Someone who is already looking at the thing needs no banner about it.
-  useIncomingNotices(
-    (incoming) => wordNotice(incoming).path !== currentPath && setNotice(incoming),
-  );
+  useIncomingNotices((incoming) => {
+    // Closing a deal already leads to its commission, and the banner would cover the Back button.
+    if (incoming.type === 'commission_due') return;
+    // Someone who is already looking at the thing needs no banner about it.
+    if (wordNotice(incoming).path !== currentPath) setNotice(incoming);
+  });
   useEffect(() => {
     const timer = setTimeout(() => setNotice(null), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
