@@ -44,6 +44,7 @@ export const QuickRequest = RequestBrief.extend({
   notifiedCount: z.int().nullable().describe('For the owner, once the providers have been told.'),
   responseCount: z.int(),
   hasResponded: z.boolean(),
+  isOwnOfferAccepted: z.boolean(),
   createdAt: Timestamp,
   expiresAt: Timestamp,
 });

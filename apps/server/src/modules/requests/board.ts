@@ -41,7 +41,8 @@ export class Board {
   private toRequest(row: ShownRow, viewerId: string): QuickRequest {
     const isOwn = row.ownerId === viewerId;
     const hasPin = row.lat !== null;
-    const isPinExact = hasPin && (isOwn || row.acceptedId === viewerId);
+    const isOwnOfferAccepted = row.acceptedId === viewerId;
+    const isPinExact = hasPin && (isOwn || isOwnOfferAccepted);
     const isRough = hasPin && !isPinExact;
     return Object.assign(
       row as Omit<ShownRow, 'status'>,
@@ -49,6 +50,7 @@ export class Board {
         lat: isRough ? row.roughLat : row.lat,
         lng: isRough ? row.roughLng : row.lng,
         isPinExact,
+        isOwnOfferAccepted,
         owner: toPerson(row, this.links),
         status: row.status === 'open' && row.expiresAt <= this.clock.now() ? 'expired' : row.status,
         photoUrl: row.photoId && this.links.signed(row.photoId).url,

@@ -1,4 +1,4 @@
-import type { RequestBrief } from '@qaris/contract';
+import type { QuickRequest, RequestBrief } from '@qaris/contract';
 import { REQUEST_KINDS, type RequestType } from '@qaris/market';
 import type { ToneName } from '@qaris/tokens';
 import { t } from 'i18next';
@@ -16,6 +16,11 @@ export function requestLine({ type, originCity, destination }: RequestBrief): st
   return destination
     ? t('request.transportLine', { from: city, to: cityName(destination) })
     : t('request.otherLine', { kind: nameOf(REQUEST_KINDS[type]), city });
+}
+
+export function getOfferOutcomeText({ isOwnOfferAccepted, status }: QuickRequest): string {
+  if (isOwnOfferAccepted) return t('request.youWereChosen');
+  return t(status === 'matched' ? 'request.otherWasChosen' : 'request.youOffered');
 }
 
 export function distanceText(km: number): string {

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { cityName, dayName, factLine, measure, timeAgo, useT } from '@/shared/i18n';
 import { Card, Column, Icon, RouteLine, Row, Text } from '@/shared/ui';
-import { distanceText } from '../model/wording';
+import { distanceText, getOfferOutcomeText } from '../model/wording';
 import { RequestPills } from './RequestPills';
 
 export function RequestCard({
@@ -20,9 +20,10 @@ export function RequestCard({
   const { originCity, destination, pickupDate, tons, cargo, note, distanceKm, responseCount } =
     request;
   const needsAnswer = isOwn && request.status === 'open' && responseCount > 0;
+  const isActiveJob = request.isOwnOfferAccepted && request.status === 'matched';
   return (
     <Card
-      tone={needsAnswer ? 'brand' : undefined}
+      tone={needsAnswer ? 'brand' : isActiveJob ? 'success' : undefined}
       style={{ gap: space.sm }}
       onPress={() => router.push(`/request/${request.id}`)}
     >
@@ -51,7 +52,7 @@ export function RequestCard({
         </Column>
         <Text size="small" weight="semibold" ink="brand">
           {request.hasResponded
-            ? t('request.youOffered')
+            ? getOfferOutcomeText(request)
             : t('request.offers', { count: responseCount })}
         </Text>
         <Icon name="chevron-forward" size={16} ink="brand" />

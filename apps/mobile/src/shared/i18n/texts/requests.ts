@@ -33,6 +33,8 @@ export const request = {
     en: { zero: 'No offers yet', one: '1 offer', other: '{{count}} offers' },
   },
   youOffered: { ar: 'قدّمت عرضًا', en: 'You offered' },
+  youWereChosen: { ar: 'قُبل عرضك', en: 'You got the job' },
+  otherWasChosen: { ar: 'قُبل عرض آخر', en: 'Went to someone else' },
   directDeal: {
     ar: 'لا عمولة على الطلبات. الاتفاق والدفع يتمّان مباشرة بين الطرفين.',
     en: 'Requests carry no commission. You agree and pay each other directly.',
