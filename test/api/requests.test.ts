@@ -178,3 +178,15 @@ test('a request expires after 72 hours, and is posted again once, with its late 
   expect(copy).toMatchObject({ id: again.id, status: 'open', pickupDate: dayIn(market, 0) });
   expect((await fetch(copy.photoUrl)).status).toBe(200);
 });
+
+test('the accepted offer is first on the first page', async () => {
+  const [owner, near] = [await market.member(), await market.member()];
+  const far = await market.member({ city: 'dammam' });
+  const { id } = await ask(market, owner, REPAIR);
+  await near.makeOffer({ id, body: {} });
+  const farOffer = await far.makeOffer({ id, body: {} });
+
+  await owner.acceptOffer({ id, responseId: farOffer.id });
+
+  expect(ids(await owner.listOffers({ id, query: { limit: 1 } }))).toEqual([farOffer.id]);
+});

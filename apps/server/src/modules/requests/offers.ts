@@ -21,6 +21,8 @@ type Row = Selectable<Tables['offers']> & TraderRow & { isAccepted: boolean };
 
 const DAILY_OFFERS: Quota = { name: 'offers', perDay: 300, refusal: 'daily_limit' };
 
+const IS_ACCEPTED = sql<boolean>`(accepted_id is not distinct from responder_id)`;
+
 /** Highest first. An offer with no price comes after every priced one. */
 const RANKS: Record<OfferSort, RawBuilder<unknown>> = {
   nearest: sql`-distance_km`,
@@ -38,10 +40,7 @@ function offersShownTo(
     .innerJoin('requests', 'requests.id', 'requestId')
     .innerJoin('users', 'users.id', 'responderId')
     .selectAll('offers')
-    .select([
-      ...traderColumns(viewerId),
-      sql<boolean>`accepted_id is not distinct from responder_id`.as('isAccepted'),
-    ])
+    .select([...traderColumns(viewerId), IS_ACCEPTED.as('isAccepted')])
     .where('requestId', '=', requestId)
     .where(sql<boolean>`${viewerId} in (owner_id, responder_id)`)
     .where(personVisibleTo(viewerId));
@@ -75,7 +74,7 @@ export class Offers {
     );
     const page = await highestFirst(
       offersShownTo(this.db, viewerId, requestId),
-      [RANKS[query.sort], sql`-offers.seq`],
+      [sql`${IS_ACCEPTED}::int`, RANKS[query.sort], sql`-offers.seq`],
       query,
     );
     return mapPage(page, (row) => this.toResponse(row));
