@@ -27,6 +27,15 @@ test('a denied camera permission offers the system settings', async () => {
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
+test('a denied location permission offers the system settings', async () => {
+  launch({ isSignedIn: true, path: '/new-request?type=repair' });
+
+  await tap('موقعي الحالي');
+  await tap('الإعدادات');
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
 test('the socket reconnects when the app returns to the foreground', async () => {
   launch({ isSignedIn: true });
   await waitFor(() => expect(socket.listenerCount('disconnect')).toBe(1));

@@ -1,7 +1,7 @@
 import { cityById, type Point } from '@qaris/market';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { failureText } from '@/shared/api';
+import { failureText, getRecoveryAction } from '@/shared/api';
 import { useT } from '@/shared/i18n';
 import { ActionBar, Button, Column, Notice, Row, Sheet } from '@/shared/ui';
 import { locateDevice, pinText } from '../model/location';
@@ -54,7 +54,13 @@ export function PinPicker(props: Props): ReactNode {
           action={{ label: t('common.clear'), onPress: () => onChange(null) }}
         />
       )}
-      {!pin && locate.error && <Notice tone="warning" text={failureText(locate.error)} />}
+      {!pin && locate.error && (
+        <Notice
+          tone="warning"
+          text={failureText(locate.error)}
+          action={getRecoveryAction(locate.error)}
+        />
+      )}
       {isMapOpen && <PinSheet {...props} onClose={() => setIsMapOpen(false)} />}
     </Column>
   );
