@@ -7,6 +7,7 @@ const market = freshMarket();
 const outcomes = async (person) =>
   (await person.listNotifications()).items.flatMap(({ moderation }) => moderation?.outcome ?? []);
 const reportOf = (targetType, targetId) => ({ body: { targetType, targetId, reason: 'spam' } });
+const getFirstCase = async (moderator) => moderator.getCase((await moderator.listCases()).items[0]);
 
 test('it takes three different people to hide a listing, and moderators are mailed', async () => {
   const [owner, moderator] = [
@@ -71,6 +72,28 @@ test('the first of two simultaneous decisions stands', async () => {
   );
   expect(await refusalsAmong(decisions)).toEqual(['wrong_state']);
   expect((await moderator.getCase({ id })).history).toHaveLength(1);
+});
+
+test('a decision is refused if a report arrived after the case was read', async () => {
+  const listing = await (await market.member()).post();
+  await market.reportBy(1, 'listing', listing.id);
+  const moderator = await market.moderator();
+  const { id, revision } = await getFirstCase(moderator);
+  await market.reportBy(1, 'listing', listing.id);
+
+  await expect(
+    moderator.decideCase({ id, body: { action: 'dismiss', reason: 'سبب', revision } }),
+  ).rejects.toMatchObject({ code: 'wrong_state' });
+});
+
+test('a repeated report does not change the revision', async () => {
+  const listing = await (await market.member()).post();
+  const [reporter] = await market.reportBy(1, 'listing', listing.id);
+  const moderator = await market.moderator();
+  const { revision } = await getFirstCase(moderator);
+  await reporter.report(reportOf('listing', listing.id));
+
+  expect(await getFirstCase(moderator)).toMatchObject({ revision });
 });
 
 test('the evidence outlasts an edit and a deletion, until the decision', async () => {

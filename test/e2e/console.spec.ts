@@ -177,6 +177,24 @@ test('the second of two moderators is refused, and sees the first decision', asy
   expect(await publicTitles(market)).toEqual(['Contested truck']);
 });
 
+test('a report that arrives mid-decision is shown first, and the typed reason is kept', async ({
+  market,
+  open,
+}) => {
+  const { owner, listing } = await reportedListing(market, 'Disputed truck');
+  const desk = await open();
+  await desk.showsCase('Disputed');
+  await desk.press('h', ...'Copied photos');
+  await market.reportBy(1, 'listing', listing.id);
+  await desk.press('Enter');
+  await expect(desk.toast).toContainText('A new report came in');
+  await desk.sees('Reports (2)');
+
+  await desk.press('h', 'Enter');
+  await expect(desk.toast).toContainText('Hidden');
+  expect(await lastNotice(owner)).toMatchObject({ reason: 'Copied photos' });
+});
+
 test('markup in a title, a name, a note or a reason stays text', async ({ market, open }) => {
   const markup = (name) => `<marquee>${name}</marquee> {{x}}`;
   const owner = await market.member({ displayName: markup('owner') });

@@ -92,7 +92,7 @@ export const DecisionInput = z.object({
   reason: paragraphs(LONGEST_REASON),
   revision: z
     .int32()
-    .describe('As the moderator saw it. If someone has decided since, the call is refused.'),
+    .describe('From the case file. The call is refused if a report or a decision came since.'),
 });
 export type DecisionInput = z.output<typeof DecisionInput>;
 

@@ -22,9 +22,10 @@ export function QueuePage({ moderator }: { moderator: User }): ReactNode {
     nextId,
   } = queue;
 
-  async function showCase(id: string | null): Promise<void> {
-    if (id) await preloadCaseFile(id);
+  async function showCase(id: string | null): Promise<CaseFile | undefined> {
+    const file = id ? await preloadCaseFile(id) : undefined;
     queue.select(id);
+    return file;
   }
   const deciding = useDeciding({ showCase, movePast: (id) => showCase(queue.successorOf(id)) });
 

@@ -68,6 +68,8 @@ export class Reports {
         });
         await repository.updateCase(tx, open.id, {
           searchText: `${open.searchText} ${searchText}`,
+          // Invalidates any decision that was started before this report could be read.
+          revision: earlier.length > 0 ? open.revision + 1 : open.revision,
         });
         if (
           targetType === 'listing' &&

@@ -10,6 +10,7 @@ export function useCaseFile(id: string): UseQueryResult<CaseFile> {
   return useQuery(caseFileQuery(id));
 }
 
-export function preloadCaseFile(id: string): Promise<void> {
-  return queryClient.prefetchQuery(caseFileQuery(id));
+/** Resolves to undefined on failure. The query keeps the error, and the pane displays it. */
+export function preloadCaseFile(id: string): Promise<CaseFile | undefined> {
+  return queryClient.fetchQuery(caseFileQuery(id)).catch(() => undefined);
 }

@@ -8,8 +8,9 @@ import { undoOf, type Proposal } from './proposal';
 
 /** Where the screen goes once the server has answered. */
 interface Moves {
-  showCase: (caseId: string) => Promise<void>;
-  movePast: (caseId: string) => Promise<void>;
+  /** Resolves to the reloaded case file, or undefined if it did not load. */
+  showCase: (caseId: string) => Promise<CaseFile | undefined>;
+  movePast: (caseId: string) => Promise<unknown>;
 }
 
 export interface Deciding {
@@ -24,6 +25,8 @@ export interface Deciding {
 export function useDeciding({ showCase, movePast }: Moves): Deciding {
   const t = useT();
   const [proposal, setProposal] = useState<Proposal | null>(null);
+  // Kept so that a retry after a conflict does not need its reason typed again.
+  const [rejectedProposal, setRejectedProposal] = useState<Proposal | null>(null);
 
   function announce(saved: Proposal): void {
     const { file, action } = saved;
@@ -46,14 +49,19 @@ export function useDeciding({ showCase, movePast }: Moves): Deciding {
       await refresh('cases');
       await (status === 'open' ? movePast(id) : showCase(id));
       setProposal(null);
+      setRejectedProposal(null);
       announce(saved);
     },
-    async onError(error, { file }) {
+    async onError(error, rejected) {
       if (!wasOvertaken(error)) return;
       await refresh('cases');
-      await showCase(file.id);
+      const reloadedFile = await showCase(rejected.file.id);
       setProposal(null);
-      showToast({ tone: 'warning', text: t('decision.overtaken') });
+      setRejectedProposal(rejected);
+      showToast({
+        tone: 'warning',
+        text: t(reloadedFile?.status === 'open' ? 'decision.newReport' : 'decision.overtaken'),
+      });
     },
   });
 
@@ -61,7 +69,10 @@ export function useDeciding({ showCase, movePast }: Moves): Deciding {
     proposal,
     isSaving: save.isPending,
     error: wasOvertaken(save.error) ? null : save.error,
-    propose: (file, action) => setProposal({ file, action, reason: '' }),
+    propose(file, action) {
+      const isRetry = rejectedProposal?.file.id === file.id && rejectedProposal.action === action;
+      setProposal({ file, action, reason: isRetry ? rejectedProposal.reason : '' });
+    },
     confirm: save.mutate,
     cancel() {
       if (save.isPending) return;

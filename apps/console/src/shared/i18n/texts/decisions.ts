@@ -72,6 +72,10 @@ export const decision = {
     ar: 'سبقك مشرف آخر إلى القرار، فلم يُحفظ قرارك. حدّثنا البلاغ.',
     en: 'Someone decided first, so your decision was not saved. The case was reloaded.',
   },
+  newReport: {
+    ar: 'وصل بلاغ جديد، فلم يُحفظ قرارك. اقرأه ثم قرّر.',
+    en: 'A new report came in, so your decision was not saved. Read it, then decide.',
+  },
   ownCase: {
     ar: 'هذا البلاغ يخصّك، فيقرر فيه مشرف آخر.',
     en: 'This case is about you, so another moderator must decide it.',
