@@ -117,6 +117,26 @@ test('the evidence outlasts an edit and a deletion, until the decision', async (
   expect(await market.storedFiles()).toEqual([]);
 });
 
+test('the case file has the current content of a listing that was edited while hidden', async () => {
+  const owner = await market.member();
+  const { id } = await owner.post({ title: 'العنوان الأصلي' });
+  await market.reportBy(3, 'listing', id);
+  await owner.editListing({ id, body: { title: 'عنوان جديد' } });
+
+  const { reports, currentSnapshot } = await getFirstCase(await market.moderator());
+  expect(reports[0].snapshot.title).toBe('العنوان الأصلي');
+  expect(currentSnapshot.title).toBe('عنوان جديد');
+});
+
+test('a deleted listing has no current content', async () => {
+  const owner = await market.member();
+  const listing = await owner.post();
+  await market.reportBy(1, 'listing', listing.id);
+  await owner.deleteListing(listing);
+
+  expect(await getFirstCase(await market.moderator())).toMatchObject({ currentSnapshot: null });
+});
+
 test('a message is shown with five on either side, can be reported after a block, and hidden', async () => {
   const { id, buyer, seller } = await market.chat();
   const sent = [];

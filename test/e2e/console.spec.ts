@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { MINUTE } from '@qaris/market';
 import { apiClient } from '../support/api-client';
+import { transport } from '../support/requests';
 import { openConsole } from './support/console';
 import { expect, test as base } from './support/fixtures';
 
@@ -232,6 +233,47 @@ test("an earlier snapshot outlives an edit, and a deleted account's case vanishe
   await expect(desk.toast).toHaveText('Hidden Honest truck');
   await desk.press('c');
   await desk.sees('No decisions yet');
+});
+
+test('an edit made after the last report is shown beside the reported version', async ({
+  market,
+  open,
+}) => {
+  const { owner, listing } = await reportedListing(market, 'Honest truck', 3);
+  await owner.editListing({ id: listing.id, body: { title: 'Deposit first' } });
+  const desk = await open();
+  await desk.sees('Its owner edited it after the last report');
+  await expect(desk.pane.getByRole('region', { name: 'As it is now' })).toContainText(
+    'Deposit first',
+  );
+  await desk.press('v');
+  await expect(desk.pane.getByRole('region', { name: 'As it was reported' })).toContainText(
+    'Honest truck',
+  );
+});
+
+test('a request without a note shows its type and route', async ({ market, open }) => {
+  const { id } = await (await market.member()).postRequest({ body: transport(market) });
+  await market.reportBy(1, 'request', id);
+  const desk = await open();
+  await expect(desk.pane.getByRole('region', { name: 'As it was reported' })).toContainText(
+    /Transport\s*Riyadh to Jeddah/,
+  );
+});
+
+test('a decided case still opens after its only reporter deletes their account', async ({
+  market,
+  open,
+}) => {
+  const { id, buyer, seller } = await market.chat();
+  const { message } = await seller.send(id, 'Send a deposit first');
+  await buyer.report({ body: { targetType: 'message', targetId: message.id, reason: 'fraud' } });
+  const moderator = await market.moderator();
+  await moderator.decide(message.id, 'suspend');
+  await buyer.deleteAccount();
+
+  const desk = await open({ moderator, search: '?state=decided' });
+  await expect(desk.button('Unsuspend')).toBeVisible();
 });
 
 test('a decision made offline fails at once and keeps its reason', async ({ market, open }) => {

@@ -1,3 +1,4 @@
+import { CATEGORY_IDS, RATE_PERIODS, REQUEST_TYPES } from '@qaris/market';
 import * as z from 'zod';
 import { blankable, line, paragraphs } from '../inputs';
 import { Sar, Timestamp, Uuid } from '../outputs';
@@ -25,12 +26,17 @@ const Case = Report.pick({
 });
 export type Case = z.infer<typeof Case>;
 
-/** The target as it stood when it was reported. */
+/** The target's content at one point in time. */
 const Snapshot = z.object({
   title: z.string(),
   text: z.string(),
+  details: z.array(z.string()).describe('Short free-text fields, such as the make and the route.'),
+  categoryId: z.enum(CATEGORY_IDS).nullable(),
+  requestType: z.enum(REQUEST_TYPES).nullable(),
   city: z.string().nullable(),
+  destination: z.string().nullable(),
   priceSar: Sar.nullable(),
+  ratePeriod: z.enum(RATE_PERIODS).nullable(),
   photos: z.array(Photo),
   messages: z
     .array(
@@ -59,6 +65,7 @@ export type Decision = z.infer<typeof Decision>;
 const CaseFile = Case.extend({
   owner: Person.extend(User.pick({ status: true, suspensionReason: true }).shape).nullable(),
   targetState: z.enum(['visible', 'hidden', 'deleted']),
+  currentSnapshot: Snapshot.nullable().describe('Null for a deleted target, and for a message.'),
   reports: z.array(
     Report.pick({ id: true, reason: true, note: true, createdAt: true }).extend({
       reporterName: z.string().nullable(),

@@ -5,6 +5,13 @@ import type { StoredSnapshot } from '../../core/db/tables';
 import { found } from '../../core/refusal';
 import type { MediaLinks } from '../media/links';
 import { readableBy, requestVisibleTo } from '../visibility/conditions';
+import {
+  EMPTY_SNAPSHOT,
+  snapshotListing,
+  snapshotRating,
+  snapshotRequest,
+  snapshotUser,
+} from './snapshots';
 
 export interface Evidence {
   ownerId: string;
@@ -15,17 +22,6 @@ export interface Evidence {
 }
 
 const MESSAGES_EITHER_SIDE = 5;
-const BLANK: StoredSnapshot = {
-  title: '',
-  text: '',
-  city: null,
-  priceSar: null,
-  photoIds: [],
-  messages: [],
-};
-
-const lines = (...texts: unknown[]): string =>
-  texts.filter((text) => typeof text === 'string' && text).join('\n');
 
 /** Copies a target as it stands. A block does not stand in the way, since people often block first. */
 export const GATHER: Record<
@@ -33,18 +29,7 @@ export const GATHER: Record<
   (db: Db, id: string, reporterId: string) => Promise<Evidence>
 > = {
   async listing(db, id) {
-    const {
-      ownerId,
-      title,
-      description,
-      cargoType,
-      route,
-      specs,
-      city,
-      priceSar,
-      photoIds,
-      updatedAt,
-    } = found(
+    const listing = found(
       await db
         .selectFrom('listings')
         .selectAll()
@@ -52,17 +37,16 @@ export const GATHER: Record<
         .where(readableBy(null))
         .executeTakeFirst(),
     );
-    const text = lines(description, cargoType, route, ...Object.values(specs));
     return {
-      ownerId,
+      ownerId: listing.ownerId,
       refId: id,
-      changedAt: updatedAt,
-      snapshot: { ...BLANK, title, text, city, priceSar, photoIds },
+      changedAt: listing.updatedAt,
+      snapshot: snapshotListing(listing),
     };
   },
 
   async request(db, id) {
-    const { ownerId, note, cargo, unitBrand, alarmCode, originCity, photoId } = found(
+    const request = found(
       await db
         .selectFrom('requests')
         .selectAll()
@@ -70,42 +54,25 @@ export const GATHER: Record<
         .where(requestVisibleTo(null))
         .executeTakeFirst(),
     );
-    return {
-      ownerId,
-      refId: id,
-      snapshot: {
-        ...BLANK,
-        text: lines(note, cargo, unitBrand, alarmCode),
-        city: originCity,
-        photoIds: photoId ? [photoId] : [],
-      },
-    };
+    return { ownerId: request.ownerId, refId: id, snapshot: snapshotRequest(request) };
   },
 
   async user(db, id) {
-    const { displayName, city, avatarId } = found(
+    const user = found(
       await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst(),
     );
-    return {
-      ownerId: id,
-      refId: id,
-      snapshot: { ...BLANK, title: displayName, city, photoIds: avatarId ? [avatarId] : [] },
-    };
+    return { ownerId: id, refId: id, snapshot: snapshotUser(user) };
   },
 
   async rating(db, id) {
-    const { raterId, stars, comment } = found(
+    const rating = found(
       await db
         .selectFrom('ratings')
         .selectAll()
         .where((eb) => eb.and({ id, isCounted: true }))
         .executeTakeFirst(),
     );
-    return {
-      ownerId: raterId,
-      refId: raterId,
-      snapshot: { ...BLANK, text: lines('★'.repeat(stars!), comment) },
-    };
+    return { ownerId: rating.raterId, refId: rating.raterId, snapshot: snapshotRating(rating) };
   },
 
   async message(db, id, reporterId) {
@@ -138,7 +105,7 @@ export const GATHER: Record<
     return {
       ownerId: senderId,
       refId: conversationId,
-      snapshot: { ...BLANK, text: text ?? '', messages },
+      snapshot: { ...EMPTY_SNAPSHOT, text: text ?? '', messages },
     };
   },
 };

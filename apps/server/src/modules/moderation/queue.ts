@@ -6,6 +6,7 @@ import {
   type CasesQuery,
   type Decision,
   type Page,
+  type Snapshot,
 } from '@qaris/contract';
 import { foldedWords, riyadhDay, withoutArticle } from '@qaris/market';
 import { sql, type SelectQueryBuilder } from 'kysely';
@@ -19,6 +20,7 @@ import { PERSON_COLUMNS, toPerson } from '../users/person';
 import { ACTION_RULES } from './actions';
 import { photoIdsIn, toSnapshot } from './evidence';
 import { findSituation, type CaseRow } from './repository';
+import { findCurrentSnapshot } from './snapshots';
 
 /** What the console reads. */
 export class CaseQueue {
@@ -52,8 +54,9 @@ export class CaseQueue {
 
   async file(id: string): Promise<CaseFile> {
     const current = found(await this.cases().where('id', '=', id).executeTakeFirst());
-    const [situation, owner, reports, history] = await Promise.all([
+    const [situation, currentSnapshot, owner, reports, history] = await Promise.all([
       findSituation(this.db, current),
+      this.getCurrentSnapshot(current),
       this.owner(current),
       this.reports(current),
       this.history(current),
@@ -61,7 +64,15 @@ export class CaseQueue {
     const actions = MODERATION_ACTIONS.filter((action) =>
       ACTION_RULES[action].isPossible({ ...current, ...situation }),
     );
-    return { ...current, targetState: situation.targetState, owner, reports, history, actions };
+    return {
+      ...current,
+      targetState: situation.targetState,
+      currentSnapshot,
+      owner,
+      reports,
+      history,
+      actions,
+    };
   }
 
   private cases(): SelectQueryBuilder<Tables, 'cases', CaseRow & Case> {
@@ -76,6 +87,11 @@ export class CaseQueue {
           'reasons',
         ),
       ]);
+  }
+
+  private async getCurrentSnapshot({ targetType, targetId }: CaseRow): Promise<Snapshot | null> {
+    const snapshot = await findCurrentSnapshot(this.db, targetType, targetId);
+    return snapshot && toSnapshot(snapshot, snapshot.photoIds, this.links);
   }
 
   private async owner({ ownerId }: CaseRow): Promise<CaseFile['owner']> {

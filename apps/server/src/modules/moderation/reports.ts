@@ -42,7 +42,9 @@ export class Reports {
       const createdAt = this.clock.now();
       const { title: ownerName } = (await GATHER.user(tx, ownerId, reporterId)).snapshot;
       const label = [...(snapshot.title || snapshot.text)].slice(0, LONGEST_LABEL).join('');
-      const searchText = fold([snapshot.title, snapshot.text, ownerName].join(' '));
+      const searchText = fold(
+        [snapshot.title, snapshot.text, ...snapshot.details, ownerName].join(' '),
+      );
       const open = await repository.openCase(tx, {
         targetType,
         targetId,

@@ -5,18 +5,25 @@ export interface Version {
   /** Counted from the oldest, so that a new report renumbers nothing. */
   number: number;
   snapshot: Snapshot;
+  /** Empty for an edit made after the last report. */
   reportIds: string[];
 }
 
+function isSameContent(first: Snapshot, second: Snapshot): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 /** Newest first, as the reports are. */
-export function versionsIn(reports: CaseFile['reports']): Version[] {
+export function listVersions({ reports, currentSnapshot }: CaseFile): Version[] {
   const versions: Version[] = [];
   for (const { id, snapshot } of reports.toReversed()) {
     const [latest] = versions;
-    if (latest && JSON.stringify(latest.snapshot) === JSON.stringify(snapshot))
-      latest.reportIds.push(id);
+    if (latest && isSameContent(latest.snapshot, snapshot)) latest.reportIds.push(id);
     else versions.unshift({ number: versions.length + 1, snapshot, reportIds: [id] });
   }
+  const [lastReported] = versions;
+  if (currentSnapshot && !(lastReported && isSameContent(lastReported.snapshot, currentSnapshot)))
+    versions.unshift({ number: versions.length + 1, snapshot: currentSnapshot, reportIds: [] });
   return versions;
 }
 

@@ -6,7 +6,7 @@ import { isFailure } from '@/shared/api';
 import { useT } from '@/shared/i18n';
 import { EmptyState, LoadFailure, Skeleton } from '@/shared/ui';
 import { useCaseFile } from '../api/queries';
-import { versionsIn } from '../model/versions';
+import { listVersions } from '../model/versions';
 import { CaseHeading } from './CaseHeading';
 import { Evidence } from './Evidence';
 import { History } from './History';
@@ -32,12 +32,13 @@ export function CasePane({ caseId, linkTo, renderActions }: Props): ReactNode {
   if (!file && error) return <LoadFailure error={error} onRetry={refetch} />;
   if (!file) return <CasePaneSkeleton />;
 
-  const versions = versionsIn(file.reports);
+  const versions = listVersions(file);
   return (
     <>
       <CaseHeading file={file} />
       <Scroller key={file.id}>
-        <Evidence versions={versions} ownerName={file.ownerName} />
+        {/* A decided case loses a report when the reporter's account is deleted. */}
+        {versions.length > 0 && <Evidence versions={versions} ownerName={file.ownerName} />}
         <ReportList reports={file.reports} versions={versions} />
         <OwnerAccount owner={file.owner} />
         {file.owner && <History file={file} linkTo={linkTo} />}

@@ -21,6 +21,7 @@ export function Evidence({ versions, ownerName }: Props): ReactNode {
   const shown = versions.find(({ number }) => number === shownNumber) ?? versions[0]!;
   const { snapshot } = shown;
   const photos = photosIn(snapshot);
+  const isEditedSinceReport = versions[0]!.reportIds.length === 0;
 
   useShortcut('version', () =>
     setShownNumber(shown.number > 1 ? shown.number - 1 : versions.length),
@@ -28,20 +29,22 @@ export function Evidence({ versions, ownerName }: Props): ReactNode {
   useShortcut('photos', () => setEnlarged(0), photos.length > 0);
 
   return (
-    <PaneSection title={t('caseFile.snapshot')}>
+    <PaneSection title={t(shown.reportIds.length > 0 ? 'caseFile.snapshot' : 'caseFile.current')}>
       {versions.length > 1 && (
         <>
           <Notice tone="warning" icon={History}>
-            {t('caseFile.changed')}
+            {t(isEditedSinceReport ? 'caseFile.editedSinceReport' : 'caseFile.changed')}
           </Notice>
           <div className="flex flex-wrap items-center gap-2">
-            {versions.map(({ number }, index) => (
+            {versions.map(({ number, reportIds }) => (
               <Chip
                 key={number}
                 isChosen={number === shown.number}
                 onClick={() => setShownNumber(number)}
               >
-                {t(index === 0 ? 'caseFile.latestVersion' : 'caseFile.version', { number })}
+                {t(reportIds.length > 0 ? 'caseFile.reportedVersion' : 'caseFile.currentVersion', {
+                  number,
+                })}
               </Chip>
             ))}
             <KeyHint keys={SHORTCUTS.version} className="text-text-faint" />

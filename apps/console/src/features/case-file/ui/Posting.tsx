@@ -1,7 +1,8 @@
 import type { Snapshot } from '@qaris/contract';
+import { CATEGORIES, nameIn, PER_PERIOD, REQUEST_KINDS } from '@qaris/market';
 import { MapPin } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { cityName, sar } from '@/shared/i18n';
+import { cityName, currentLanguage, sar, useT } from '@/shared/i18n';
 import { UserText } from '@/shared/ui';
 import { Thumbnail } from './Thumbnail';
 
@@ -12,16 +13,29 @@ interface Props {
 
 /** The snapshot of a listing, a request or a profile. */
 export function Posting({ snapshot, onEnlarge }: Props): ReactNode {
-  const { title, text, city, priceSar, photos } = snapshot;
+  const t = useT();
+  const language = currentLanguage();
+  const { title, text, details, photos } = snapshot;
+  const { categoryId, requestType, city, destination, priceSar, ratePeriod } = snapshot;
   return (
     <div className="space-y-2 rounded-control bg-page p-3">
       {title && <UserText className="text-body font-semibold">{title}</UserText>}
       <p className="flex flex-wrap items-center gap-x-4 empty:hidden">
-        {priceSar && <span className="font-bold text-brand-ink">{sar(priceSar)}</span>}
+        {priceSar && (
+          <span className="font-bold text-brand-ink">
+            {sar(priceSar)} {ratePeriod && PER_PERIOD[ratePeriod][language]}
+          </span>
+        )}
+        {categoryId && <span>{nameIn(language, CATEGORIES[categoryId])}</span>}
+        {requestType && (
+          <span className="font-semibold">{nameIn(language, REQUEST_KINDS[requestType])}</span>
+        )}
         {city && (
           <span className="flex items-center gap-1 text-text-soft">
             <MapPin className="size-4" />
-            {cityName(city)}
+            {destination
+              ? t('caseFile.route', { origin: cityName(city), destination: cityName(destination) })
+              : cityName(city)}
           </span>
         )}
       </p>
@@ -31,6 +45,13 @@ export function Posting({ snapshot, onEnlarge }: Props): ReactNode {
         ))}
       </div>
       {text && <UserText>{text}</UserText>}
+      <div className="flex flex-wrap gap-1.5 text-caption text-text-soft empty:hidden">
+        {details.map((detail, index) => (
+          <UserText key={index} className="rounded-tile border bg-card px-2">
+            {detail}
+          </UserText>
+        ))}
+      </div>
     </div>
   );
 }

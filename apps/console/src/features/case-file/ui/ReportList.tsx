@@ -14,6 +14,7 @@ export function ReportList({ reports, versions }: Props): ReactNode {
   const t = useT();
   const versionSeenBy = (id: string): number =>
     versions.find(({ reportIds }) => reportIds.includes(id))!.number;
+  const reportedVersionCount = versions.filter(({ reportIds }) => reportIds.length > 0).length;
   return (
     <PaneSection title={t('caseFile.reports', { number: reports.length })}>
       <ul className="space-y-3">
@@ -21,7 +22,7 @@ export function ReportList({ reports, versions }: Props): ReactNode {
           <li key={id} className="space-y-1">
             <div className="flex flex-wrap items-center gap-x-2 gap-y-1">
               <Pill tone="brand">{t(`reportReason.${reason}`)}</Pill>
-              {versions.length > 1 && (
+              {reportedVersionCount > 1 && (
                 <Pill tone="neutral">{t('caseFile.version', { number: versionSeenBy(id) })}</Pill>
               )}
               <Byline name={personName(reporterName)} at={createdAt} />
