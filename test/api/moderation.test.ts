@@ -137,6 +137,20 @@ test('a deleted listing has no current content', async () => {
   expect(await getFirstCase(await market.moderator())).toMatchObject({ currentSnapshot: null });
 });
 
+test("related cases are the same owner's other open cases", async () => {
+  const [owner, moderator] = [await market.member(), await market.moderator()];
+  const [openListing, decidedListing] = [await owner.post(), await owner.post()];
+  const unrelatedListing = await (await market.member()).post();
+  await market.reportBy(1, 'user', owner.id);
+  for (const { id } of [openListing, decidedListing, unrelatedListing])
+    await market.reportBy(1, 'listing', id);
+  await moderator.decide(decidedListing.id, 'dismiss');
+
+  expect((await getFirstCase(moderator)).relatedCases).toMatchObject([
+    { targetId: openListing.id },
+  ]);
+});
+
 test('a message is shown with five on either side, can be reported after a block, and hidden', async () => {
   const { id, buyer, seller } = await market.chat();
   const sent = [];

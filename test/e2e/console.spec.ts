@@ -276,6 +276,19 @@ test('a decided case still opens after its only reporter deletes their account',
   await expect(desk.button('Unsuspend')).toBeVisible();
 });
 
+test("a case about an account links to that account's other open cases", async ({
+  market,
+  open,
+}) => {
+  const owner = await market.member({ displayName: 'Bargain dealer' });
+  await market.reportBy(1, 'user', owner.id);
+  await market.reportBy(1, 'listing', (await owner.post({ title: 'Half-price truck' })).id);
+  const desk = await open();
+  await desk.showsCase('Bargain dealer');
+  await desk.pane.getByRole('link', { name: 'Half-price truck' }).click();
+  await desk.showsCase('Half-price truck');
+});
+
 test('a decision made offline fails at once and keeps its reason', async ({ market, open }) => {
   const { owner } = await reportedListing(market, 'Remote truck');
   const desk = await open();

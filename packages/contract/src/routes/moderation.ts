@@ -72,6 +72,7 @@ const CaseFile = Case.extend({
       snapshot: Snapshot,
     }),
   ),
+  relatedCases: z.array(Case).describe("The owner's other open cases: the oldest 10."),
   history: z
     .array(Decision)
     .describe("Every decision about this case or its owner's others, newest first."),

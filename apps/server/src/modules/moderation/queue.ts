@@ -22,6 +22,8 @@ import { photoIdsIn, toSnapshot } from './evidence';
 import { findSituation, type CaseRow } from './repository';
 import { findCurrentSnapshot } from './snapshots';
 
+const MAX_RELATED_CASES = 10;
+
 /** What the console reads. */
 export class CaseQueue {
   constructor(
@@ -54,11 +56,12 @@ export class CaseQueue {
 
   async file(id: string): Promise<CaseFile> {
     const current = found(await this.cases().where('id', '=', id).executeTakeFirst());
-    const [situation, currentSnapshot, owner, reports, history] = await Promise.all([
+    const [situation, currentSnapshot, owner, reports, relatedCases, history] = await Promise.all([
       findSituation(this.db, current),
       this.getCurrentSnapshot(current),
       this.owner(current),
       this.reports(current),
+      this.listRelatedCases(current),
       this.history(current),
     ]);
     const actions = MODERATION_ACTIONS.filter((action) =>
@@ -70,6 +73,7 @@ export class CaseQueue {
       currentSnapshot,
       owner,
       reports,
+      relatedCases,
       history,
       actions,
     };
@@ -126,6 +130,16 @@ export class CaseQueue {
         this.links,
       ),
     }));
+  }
+
+  private listRelatedCases({ id, ownerId }: CaseRow): Promise<Case[]> {
+    return this.cases()
+      .where('ownerId', '=', ownerId)
+      .where('status', '=', 'open')
+      .where('id', '<>', id)
+      .orderBy('seq')
+      .limit(MAX_RELATED_CASES)
+      .execute();
   }
 
   private history({ id, ownerId }: CaseRow): Promise<Decision[]> {

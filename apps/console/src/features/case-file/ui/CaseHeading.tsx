@@ -15,7 +15,7 @@ export function CaseHeading({ file }: { file: CaseFile }): ReactNode {
         <Pill tone="neutral">{t(`target.${file.targetType}`)}</Pill>
         <CaseStatusPill {...file} />
         {file.targetState === 'hidden' && !statusSaysHidden && (
-          <Pill tone="brand">{t('caseFile.targetHidden')}</Pill>
+          <Pill tone="danger">{t('caseFile.targetHidden')}</Pill>
         )}
         {file.targetState === 'deleted' && (
           <Pill tone="neutral">{t('caseFile.targetDeleted')}</Pill>
@@ -23,6 +23,11 @@ export function CaseHeading({ file }: { file: CaseFile }): ReactNode {
         {file.owner?.status === 'suspended' && (
           <Pill tone="danger">{t('caseFile.ownerSuspended')}</Pill>
         )}
+        {[...new Set(file.reasons)].map((reason) => (
+          <Pill key={reason} tone="brand">
+            {t(`reportReason.${reason}`)}
+          </Pill>
+        ))}
       </div>
     </div>
   );

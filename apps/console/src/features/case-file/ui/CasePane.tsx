@@ -11,6 +11,7 @@ import { CaseHeading } from './CaseHeading';
 import { Evidence } from './Evidence';
 import { History } from './History';
 import { OwnerAccount } from './OwnerAccount';
+import { RelatedCases } from './RelatedCases';
 import { ReportList } from './ReportList';
 import { Scroller } from './Scroller';
 
@@ -41,6 +42,7 @@ export function CasePane({ caseId, linkTo, renderActions }: Props): ReactNode {
         {versions.length > 0 && <Evidence versions={versions} ownerName={file.ownerName} />}
         <ReportList reports={file.reports} versions={versions} />
         <OwnerAccount owner={file.owner} />
+        <RelatedCases cases={file.relatedCases} linkTo={linkTo} />
         {file.owner && <History file={file} linkTo={linkTo} />}
       </Scroller>
       <div className="border-t p-3">{renderActions(file)}</div>

@@ -35,6 +35,7 @@ export const caseFile = {
     ar: 'حذف صاحب المحتوى حسابه. بعد قرارك يُحذف البلاغ وأدلته نهائيًا.',
     en: 'The owner deleted their account. Once you decide, this case and its evidence go for good.',
   },
+  relatedCases: { ar: 'بلاغات أخرى مفتوحة على الحساب', en: 'Other open cases about this account' },
   history: { ar: 'سجل القرارات', en: 'History' },
   noHistory: {
     ar: 'لا توجد قرارات سابقة على هذا الحساب.',
