@@ -289,6 +289,18 @@ test("a case about an account links to that account's other open cases", async (
   await desk.showsCase('Half-price truck');
 });
 
+test("a usual reason reaches the owner in the owner's language", async ({ market, open }) => {
+  const { owner } = await reportedListing(market, 'Banned goods');
+  await owner.updateMe({ body: { language: 'ar' } });
+  const desk = await open({ language: 'en' });
+  await desk.showsCase('Banned goods');
+  await desk.press('h', '2');
+  await desk.sees('They use the app in Arabic');
+  await desk.press('Enter');
+  await expect(desk.toast).toContainText('Hidden');
+  expect(await lastNotice(owner)).toMatchObject({ reason: 'سلعة أو خدمة ممنوعة.' });
+});
+
 test('a decision made offline fails at once and keeps its reason', async ({ market, open }) => {
   const { owner } = await reportedListing(market, 'Remote truck');
   const desk = await open();

@@ -63,7 +63,9 @@ const Decision = z.object({
 export type Decision = z.infer<typeof Decision>;
 
 const CaseFile = Case.extend({
-  owner: Person.extend(User.pick({ status: true, suspensionReason: true }).shape).nullable(),
+  owner: Person.extend(
+    User.pick({ language: true, status: true, suspensionReason: true }).shape,
+  ).nullable(),
   targetState: z.enum(['visible', 'hidden', 'deleted']),
   currentSnapshot: Snapshot.nullable().describe('Null for a deleted target, and for a message.'),
   reports: z.array(

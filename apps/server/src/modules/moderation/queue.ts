@@ -101,7 +101,7 @@ export class CaseQueue {
   private async owner({ ownerId }: CaseRow): Promise<CaseFile['owner']> {
     const row = await this.db
       .selectFrom('users')
-      .select([...PERSON_COLUMNS, 'status', 'suspensionReason'])
+      .select([...PERSON_COLUMNS, 'language', 'status', 'suspensionReason'])
       .where('id', '=', ownerId)
       .executeTakeFirst();
     return row ? { ...row, ...toPerson(row, this.links) } : null;

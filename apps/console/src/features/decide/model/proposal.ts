@@ -1,4 +1,5 @@
 import type { CaseFile, ModerationAction } from '@qaris/contract';
+import type { Language } from '@qaris/market';
 import { currentLanguage } from '@/shared/i18n';
 import { BY_MISTAKE } from './usual-reasons';
 
@@ -7,6 +8,15 @@ export interface Proposal {
   file: CaseFile;
   action: ModerationAction;
   reason: string;
+}
+
+export function isReasonSentToOwner(action: ModerationAction): boolean {
+  return action === 'hide' || action === 'suspend';
+}
+
+/** The language of whoever will read the reason: the owner, or else the moderator. */
+export function getReasonLanguage({ file: { owner }, action }: Proposal): Language {
+  return owner && isReasonSentToOwner(action) ? owner.language : currentLanguage();
 }
 
 /** The decision that takes a saved one back, if there is one. */

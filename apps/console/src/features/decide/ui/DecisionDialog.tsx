@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { currentLanguage, fieldErrorText, useT } from '@/shared/i18n';
 import { useSchemaForm } from '@/shared/lib/schema-form';
 import { Button, CaseSubject, Dialog, FailureNotice, Field, KeyHint } from '@/shared/ui';
-import type { Proposal } from '../model/proposal';
+import { getReasonLanguage, type Proposal } from '../model/proposal';
 import type { Deciding } from '../model/use-deciding';
 import { USUAL_REASONS } from '../model/usual-reasons';
 import { ReadersNotice } from './ReadersNotice';
@@ -20,6 +20,7 @@ interface Props {
 export function DecisionDialog({ proposal, deciding }: Props): ReactNode {
   const t = useT();
   const { file, action } = proposal;
+  const reasonLanguage = getReasonLanguage(proposal);
   const confirmButton = useRef<HTMLButtonElement>(null);
   // If an error moved the focus into the field, a usual reason's digit would be typed as the reason.
   const form = useSchemaForm(ReasonInput, { reason: proposal.reason }, { shouldFocusError: false });
@@ -60,13 +61,13 @@ export function DecisionDialog({ proposal, deciding }: Props): ReactNode {
           aria-label={t('decision.usualReasons')}
           className="grid gap-2 sm:grid-cols-2"
         >
-          {USUAL_REASONS[action].map(({ [currentLanguage()]: text }, index) => (
+          {USUAL_REASONS[action].map((translations, index) => (
             <UsualReason
-              key={text}
+              key={translations.en}
               digit={String(index + 1)}
-              text={text}
-              isChosen={text === typed}
-              onChoose={choose}
+              text={translations[currentLanguage()]}
+              isChosen={translations[reasonLanguage] === typed}
+              onChoose={() => choose(translations[reasonLanguage])}
             />
           ))}
         </div>

@@ -1,8 +1,8 @@
 import { Lock, Send, UserRoundX } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useT } from '@/shared/i18n';
+import { currentLanguage, useT } from '@/shared/i18n';
 import { Notice } from '@/shared/ui';
-import type { Proposal } from '../model/proposal';
+import { isReasonSentToOwner, type Proposal } from '../model/proposal';
 
 /** Says who will read the reason. */
 export function ReadersNotice({ file, action }: Proposal): ReactNode {
@@ -14,10 +14,13 @@ export function ReadersNotice({ file, action }: Proposal): ReactNode {
       </Notice>
     );
   }
-  if (action === 'hide' || action === 'suspend') {
+  if (isReasonSentToOwner(action)) {
     return (
       <Notice tone="warning" icon={Send}>
         {t('decision.readByOwner')}
+        {file.owner.language !== currentLanguage() && (
+          <p className="font-semibold">{t(`ownerLanguage.${file.owner.language}`)}</p>
+        )}
       </Notice>
     );
   }

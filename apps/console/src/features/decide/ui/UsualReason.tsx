@@ -7,11 +7,11 @@ interface Props {
   digit: string;
   text: string;
   isChosen: boolean;
-  onChoose: (text: string) => void;
+  onChoose: () => void;
 }
 
 export function UsualReason({ digit, text, isChosen, onChoose }: Props): ReactNode {
-  useHotkeys(digit, () => onChoose(text), { preventDefault: true });
+  useHotkeys(digit, onChoose, { preventDefault: true });
   return (
     <Button
       aria-pressed={isChosen}
@@ -20,7 +20,7 @@ export function UsualReason({ digit, text, isChosen, onChoose }: Props): ReactNo
         'justify-start px-3 py-1 text-start font-normal whitespace-normal',
         isChosen && TONES.brand,
       )}
-      onClick={() => onChoose(text)}
+      onClick={onChoose}
     >
       <KeyHint keys={digit} />
       {text}

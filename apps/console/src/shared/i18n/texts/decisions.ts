@@ -1,4 +1,5 @@
 import type { ModerationAction } from '@qaris/contract';
+import type { Language } from '@qaris/market';
 import type { Section } from './section';
 
 export const action = {
@@ -47,6 +48,17 @@ export const actionDone = {
   suspend: { ar: 'أُوقف الحساب', en: 'Suspended' },
   unsuspend: { ar: 'رُفع الإيقاف', en: 'Suspension lifted' },
 } as const satisfies Section<ModerationAction>;
+
+export const ownerLanguage = {
+  ar: {
+    ar: 'يستخدم التطبيق بالعربية، والأسباب الجاهزة تصله بها.',
+    en: 'They use the app in Arabic, so a usual reason is sent in Arabic.',
+  },
+  en: {
+    ar: 'يستخدم التطبيق بالإنجليزية، والأسباب الجاهزة تصله بها.',
+    en: 'They use the app in English, so a usual reason is sent in English.',
+  },
+} as const satisfies Section<Language>;
 
 export const decision = {
   usualReasons: { ar: 'أسباب جاهزة', en: 'Usual reasons' },
