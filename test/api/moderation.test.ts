@@ -221,6 +221,17 @@ test('a suspension refuses every post with its reason, withholds what is up, and
   expect(ids(await buyer.searchListings())).toContain(listing.id);
 });
 
+test('lifting a suspension leaves the case actioned while its target is hidden', async () => {
+  const listing = await (await market.member()).post();
+  await market.reportBy(3, 'listing', listing.id);
+  const moderator = await market.moderator();
+  await moderator.decide(listing.id, 'suspend');
+  await moderator.decide(listing.id, 'unsuspend');
+
+  const { items } = await moderator.listCases({ query: { state: 'decided' } });
+  expect(items).toMatchObject([{ status: 'actioned' }]);
+});
+
 test('a user files twenty reports a day', async () => {
   market.passTimeUntilMorning();
   const { id, buyer, seller } = await market.chat();

@@ -38,15 +38,14 @@ export class Decisions {
     return this.db.transact(async (tx) => {
       const current = found(await repository.lockCase(tx, caseId));
       if (current.ownerId === moderatorId) throw new Refusal('own_content');
-      if (
-        current.revision !== revision ||
-        !rule.isPossible({ ...current, ...(await repository.findSituation(tx, current)) })
-      )
+      const situation = await repository.findSituation(tx, current);
+      if (current.revision !== revision || !rule.isPossible({ ...current, ...situation }))
         throw new Refusal('wrong_state');
 
       await this.enforce(tx, current, decision);
+      const remainsHidden = action === 'unsuspend' && situation.targetState === 'hidden';
       await repository.updateCase(tx, caseId, {
-        status: rule.leavesCase,
+        status: remainsHidden ? current.status : rule.leavesCase,
         revision: revision + 1,
         seq: sql`default`,
       });
