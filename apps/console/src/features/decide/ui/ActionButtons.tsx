@@ -1,12 +1,12 @@
 import type { CaseFile, ModerationAction } from '@qaris/contract';
-import { Ban, Check, Eye, EyeOff, UserRoundCheck } from 'lucide-react';
+import { Ban, Eye, EyeOff, FlagOff, UserRoundCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useT } from '@/shared/i18n';
 import { SHORTCUTS, useShortcut } from '@/shared/lib/shortcuts';
 import { Button, KeyHint, Notice, type ButtonProps } from '@/shared/ui';
 
 const ACTION_LOOKS: Record<ModerationAction, Pick<ButtonProps, 'look' | 'icon'>> = {
-  dismiss: { look: 'outline', icon: Check },
+  dismiss: { look: 'outline', icon: FlagOff },
   hide: { look: 'main', icon: EyeOff },
   unhide: { look: 'outline', icon: Eye },
   suspend: { look: 'danger', icon: Ban },

@@ -6,7 +6,7 @@ export const action = {
   dismiss: { ar: 'رفض البلاغ', en: 'Dismiss' },
   hide: { ar: 'إخفاء', en: 'Hide' },
   unhide: { ar: 'إظهار', en: 'Unhide' },
-  suspend: { ar: 'إيقاف', en: 'Suspend' },
+  suspend: { ar: 'إيقاف الحساب', en: 'Suspend' },
   unsuspend: { ar: 'رفع الإيقاف', en: 'Unsuspend' },
 } as const satisfies Section<ModerationAction>;
 

@@ -7,7 +7,7 @@ export { REPORT_REASON_NAMES as reportReason } from '@qaris/market';
 type PerState = Section<CasesQuery['state']>;
 
 export const queue = {
-  search: { ar: 'ابحث بالعنوان أو الاسم أو الملاحظة', en: 'Search titles, names and notes' },
+  search: { ar: 'ابحث في المحتوى أو باسم صاحبه', en: "Search the content or its owner's name" },
   target: { ar: 'المُبلَّغ عنه', en: 'Reported' },
   reasons: { ar: 'السبب', en: 'Reason' },
   reports: { ar: 'البلاغات', en: 'Reports' },
