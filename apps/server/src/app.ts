@@ -51,7 +51,7 @@ export async function assembleApp(settings: Settings, outside: Outside): Promise
   serveFolder(http, '/console', CONSOLE_FOLDER);
   servePhotos(http, services.media);
   http.get('/openapi.json', (_, reply) => reply.type('application/json').send(openApi));
-  const stopJobs = await runJobs(db, jobHandlers(services), log);
+  const stopJobs = runJobs(db, jobHandlers(services), log);
 
   return {
     http,

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@qaris/market';
 import { Logger as QueueLogger, run, runMigrations, type TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
@@ -8,38 +9,61 @@ import { SCHEDULE, type JobHandlers } from './jobs';
 /** A job held this long belongs to a server that died. Left alone, the queue would wait four hours. */
 const LONGEST_JOB_SECONDS = 45;
 const RESCUE_INTERVAL = 5 * SECOND;
-
-/** By default, one worker that loses the database stops them all for good. */
-const REPLACE_LOST_WORKERS: GraphileConfig.Plugin = {
-  name: 'replaceLostWorkers',
-  worker: { middleware: { poolWorkerPrematureExit: (_, event) => event.replaceWithNewWorker() } },
-};
+const RESTART_DELAY_MS = SECOND;
 
 export async function migrateJobQueue(db: Database): Promise<void> {
   await runMigrations({ pgPool: db.pool, logger: new QueueLogger(() => () => undefined) });
 }
 
-/** Works through the queue until the returned function is called. */
-export async function runJobs(
+/** Resolves when the runner has stopped, whether on `signal` or after a database error. */
+async function runUntilStopped(
   db: Database,
   handlers: JobHandlers,
   log: Logger,
-): Promise<() => Promise<void>> {
+  signal: AbortSignal,
+): Promise<void> {
   const runner = await run({
     pgPool: db.pool,
     taskList: handlers as TaskList,
     crontab: SCHEDULE.join('\n'),
     concurrency: 3,
     noHandleSignals: true,
-    // Only batched results are retried. An unbatched one that meets an outage ends the process.
-    preset: {
-      plugins: [REPLACE_LOST_WORKERS],
-      worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 },
-    },
+    // If a job's result cannot be saved, batching stops the runner. Without it, the process exits.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new QueueLogger(() => (level: string, message) => {
       if (level === 'error' || level === 'warning') log.warn(message);
     }),
   });
+  // `stop` rejects if the runner is already stopping.
+  const stopRunner = (): void => void runner.stop().catch(() => undefined);
+
+  // A runner caches a failure of its first fetch, and would then never fetch a job.
+  runner.events.once('worker:getJob:error', () => setImmediate(stopRunner));
+  signal.addEventListener('abort', stopRunner);
+  if (signal.aborted) stopRunner();
+  await runner.promise;
+  signal.removeEventListener('abort', stopRunner);
+}
+
+/** A graphile-worker runner does not survive a database outage, so each one that stops is replaced. */
+async function superviseRunner(
+  db: Database,
+  handlers: JobHandlers,
+  log: Logger,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    await runUntilStopped(db, handlers, log, signal).catch((err: unknown) =>
+      log.warn({ err }, 'job runner failed to start'),
+    );
+    if (!signal.aborted) await sleep(RESTART_DELAY_MS);
+  }
+}
+
+/** Works through the queue until the returned function is called. */
+export function runJobs(db: Database, handlers: JobHandlers, log: Logger): () => Promise<void> {
+  const shutdown = new AbortController();
+  const supervisor = superviseRunner(db, handlers, log, shutdown.signal);
 
   const rescue = setInterval(() => {
     sql`select graphile_worker.force_unlock_workers(array_agg(locked_by)) from graphile_worker.jobs
@@ -50,6 +74,7 @@ export async function runJobs(
 
   return () => {
     clearInterval(rescue);
-    return runner.stop();
+    shutdown.abort();
+    return supervisor;
   };
 }
