@@ -18,7 +18,7 @@ export function Posting({ snapshot, onEnlarge }: Props): ReactNode {
   const { title, text, details, photos } = snapshot;
   const { categoryId, requestType, city, destination, priceSar, ratePeriod } = snapshot;
   return (
-    <div className="space-y-2 rounded-control bg-page p-3">
+    <div className="flex flex-col gap-2 rounded-control bg-page p-3">
       {title && <UserText className="text-body font-semibold">{title}</UserText>}
       <p className="flex flex-wrap items-center gap-x-4 empty:hidden">
         {priceSar && (

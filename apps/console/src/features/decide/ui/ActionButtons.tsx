@@ -44,7 +44,7 @@ function ActionButton({
   return (
     <Button
       {...ACTION_LOOKS[action]}
-      className="flex-auto px-3 @max-[26rem]:[&>svg]:hidden"
+      className="flex-auto px-3 @max-[29rem]:[&>svg]:hidden"
       aria-keyshortcuts={SHORTCUTS[action]}
       onClick={onPress}
     >
