@@ -1,20 +1,30 @@
 import { PLATFORMS, type Platform } from '@qaris/contract';
 import { Argument, Command } from 'commander';
+import pg from 'pg';
 import {
   applyMigrations,
   liftSuspension,
+  listModerators,
   listRefunds,
   setRole,
   setVersions,
 } from './admin/commands';
 import { connectDatabase, type Database } from './core/db/database';
 import { DatabaseSettings, readSettings } from './core/settings';
-import { runProgram } from './core/startup';
+import { runProgram, SetupError } from './core/startup';
+
+const UNDEFINED_TABLE = '42P01';
+
+function rethrowCommandError(error: unknown): never {
+  if (error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE)
+    throw new SetupError('The database is not migrated. Run: npm run admin -- migrate');
+  throw error;
+}
 
 function run(command: (db: Database) => Promise<string>): Promise<void> {
   return runProgram(async () => {
     const db = await connectDatabase(readSettings(DatabaseSettings, process.env).DATABASE_URL);
-    console.log(await command(db));
+    console.log(await command(db).catch(rethrowCommandError));
     await db.pool.end();
   });
 }
@@ -33,8 +43,13 @@ program
 
 program
   .command('revoke-moderator <phone-or-email>')
-  .description('take that right away')
+  .description("remove an account's access to the console")
   .action((address: string) => run((db) => setRole(db, address, 'user')));
+
+program
+  .command('moderators')
+  .description('list the accounts that have the moderator role')
+  .action(() => run(listModerators));
 
 program
   .command('lift-suspension <phone-or-email>')

@@ -18,6 +18,19 @@ export async function setRole(db: Database, typed: string, role: User['role']): 
   return `${await changeAccount(db, typed, { role })} is now a ${role}.`;
 }
 
+export async function listModerators(db: Database): Promise<string> {
+  const moderators = await db
+    .selectFrom('users')
+    .select(['phone', 'email', 'displayName'])
+    .where('role', '=', 'moderator')
+    .orderBy('createdAt')
+    .execute();
+  const lines = moderators.map(({ phone, email, displayName }) =>
+    [phone, email, displayName].filter(Boolean).join('  '),
+  );
+  return lines.join('\n') || 'There are no moderators.';
+}
+
 /** For a suspension that came back with a new account, and so has no case in the console. */
 export async function liftSuspension(db: Database, typed: string): Promise<string> {
   return `${await changeAccount(db, typed, { status: 'active', suspensionReason: null })} is active.`;
@@ -30,9 +43,13 @@ async function changeAccount(
 ): Promise<string> {
   const kind: Identity['kind'] = typed.includes('@') ? 'email' : 'phone';
   const address = (kind === 'email' ? Email : Phone).safeParse(typed).data;
-  const user = address && (await findByIdentity(db, { kind, address }));
+  if (!address)
+    throw new SetupError(`"${typed}" is not a Saudi mobile number or an e-mail address.`);
+  const user = await findByIdentity(db, { kind, address });
   if (!user)
-    throw new SetupError(`No account signs in with ${typed}. Its owner must sign in once first.`);
+    throw new SetupError(
+      `No account signs in with ${typed}. Its owner must first sign in once, in the app or at /console/.`,
+    );
   await db.transact((tx) => updateUser(tx, user.id, changes));
   return address;
 }
@@ -48,7 +65,9 @@ export async function setVersions(
   if (malformed !== undefined)
     throw new SetupError(`"${malformed}" is not a version such as 1.2.0.`);
   if (isVersionAbove(minimum, latest))
-    throw new SetupError(`The minimum, ${minimum}, is above the latest, ${latest}.`);
+    throw new SetupError(
+      `The minimum, ${minimum}, is above the latest, ${latest}. Pass --latest and --minimum together.`,
+    );
   await saveVersions(db, versions);
   return `${platform}: latest ${latest}, minimum ${minimum}.`;
 }

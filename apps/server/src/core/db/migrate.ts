@@ -32,20 +32,35 @@ function copyCities(db: Database): Promise<unknown> {
     .execute();
 }
 
+/** Under another encoding, PostgreSQL's text functions split Arabic by byte and search breaks. */
+async function assertUtf8Encoding(db: Database): Promise<void> {
+  const { rows } = await sql<{ serverEncoding: string }>`show server_encoding`.execute(db);
+  const encoding = rows[0]!.serverEncoding;
+  if (encoding !== 'UTF8')
+    throw new SetupError(
+      `The database's encoding is ${encoding}, and must be UTF8. Create it with: createdb --encoding=UTF8 --template=template0 NAME`,
+    );
+}
+
+function throwMigrationError(error: unknown): never {
+  throw new SetupError(`The database could not be migrated: ${reasonOf(error)}.`);
+}
+
 /** Brings the database up to date, and returns the names of the migrations that it applied. */
 export async function migrate(url: string): Promise<string[]> {
   // Its own connections, since building an index can take longer than any request may.
   const db = await connectDatabase(url);
   try {
+    await assertUtf8Encoding(db);
     return await db.connection().execute(async (held) => {
       // Servers that start together take turns. Closing the connections lets go of the lock.
       await sql`select pg_advisory_lock(hashtext('qaris migrations'))`.execute(held);
-      await migrateJobQueue(db);
+      await migrateJobQueue(db).catch(throwMigrationError);
       const { error, results = [] } = await new Migrator({
         db,
         provider: { getMigrations },
       }).migrateToLatest();
-      if (error) throw new SetupError(`The database could not be migrated: ${reasonOf(error)}.`);
+      if (error) throwMigrationError(error);
       await copyCities(db);
       return results.map(({ migrationName }) => migrationName);
     });
