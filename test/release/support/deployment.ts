@@ -1,4 +1,4 @@
-import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { connectDatabase } from '@qaris/server/core/db/database';
 import getPort from 'get-port';
@@ -23,17 +23,13 @@ async function install(folder) {
     '--exclude-standard',
   ]);
   for (const file of stdout.split('\0').filter(Boolean)) await cp(file, `${folder}/${file}`);
-  await run(
-    'sh',
-    [
-      '-c',
-      'npm ci --prefer-offline && npm run build && npm prune --omit=dev && rm -r dev test bench',
-    ],
-    {
-      cwd: folder,
-      env: { ...process.env, NODE_ENV: undefined },
-    },
+  const buildCommands = (await readFile('docs/deployment.md', 'utf8')).match(
+    /^npm (ci|run build).*/gm,
   );
+  await run('sh', ['-c', [...buildCommands, 'rm -r dev test bench'].join(' && ')], {
+    cwd: folder,
+    env: { ...process.env, NODE_ENV: 'production', npm_config_prefer_offline: 'true' },
+  });
 }
 
 /** Two production servers behind nginx, with real peers, all on loopback. */
