@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
+import { request as httpRequest } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { dropDatabase, ensureDatabase } from '../../dev/server/local-database';
@@ -7,7 +9,7 @@ import { cameraPhoto, inspectPhoto } from '../support/photos';
 import { connect } from '../support/sockets';
 import { Deployment } from './support/deployment';
 import { startTrading } from './support/mixed-load';
-import { run } from './support/programs';
+import { eventually, probePort, run } from './support/programs';
 
 const KILLS = Number(process.env.KILLS ?? 3);
 
@@ -155,20 +157,17 @@ test(`nothing acknowledged is lost or doubled by ${KILLS} kills and as many data
 });
 
 test('a stopping server finishes the request that it has', async () => {
-  const body = (async function* () {
-    yield Buffer.from('{"email":');
-    await sleep(500);
-    market.servers[0].signal('SIGTERM');
-    await sleep(1000);
-    yield Buffer.from('"late@example.com"}');
-  })();
-  const response = await fetch(`${market.serverUrl(0)}/auth/otp/request`, {
+  const request = httpRequest(`${market.serverUrl(0)}/auth/otp/request`, {
     method: 'POST',
-    body,
-    duplex: 'half',
-    headers: { 'content-type': 'application/json' },
+    headers: { 'content-type': 'application/json', expect: '100-continue' },
   });
-  expect(response.status).toBe(200);
+  // "100 Continue" proves that the request is in flight, and a closed port that the stop has begun.
+  await once(request, 'continue');
+  market.servers[0].signal('SIGTERM');
+  await eventually(() => expect(probePort(market.ports[0])).rejects.toThrow('ECONNREFUSED'));
+
+  const [response] = await once(request.end('{"email":"late@example.com"}'), 'response');
+  expect(response.resume().statusCode).toBe(200);
   await market.servers[0].exited;
   expect(market.servers[0].output).not.toContain('killed by timeout');
 });

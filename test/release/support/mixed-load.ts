@@ -2,6 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { eventually } from './programs';
 
+/** The load outruns the daily limits. Skipping locked rows rules out a deadlock with the servers. */
+function resetDailyQuotas(market) {
+  return market.sql(
+    'delete from daily_quotas where key in (select key from daily_quotas for update skip locked)',
+  );
+}
+
 /** A seller and a follower who post, chat and pay without pause, retrying as the app does. */
 export async function startTrading(market) {
   const { id: conversationId, listing, buyer, seller } = await market.chat();
@@ -21,6 +28,7 @@ export async function startTrading(market) {
     );
     if (acknowledged.listings.push(id) % 3 !== 0) return;
 
+    await resetDailyQuotas(market);
     const commission = await eventually(async () => {
       const { items } = await seller.listCommissions();
       return (

@@ -27,14 +27,15 @@ export async function startProgram(command, args, { port, ...options } = {}) {
   child.on('close', () => running.delete(program));
 
   if (port) {
-    await eventually(() => reach(port)).catch(() => {
+    await eventually(() => probePort(port)).catch(() => {
       throw new Error(`${command} did not start:\n${program.output.slice(-2000)}`);
     });
   }
   return program;
 }
 
-async function reach(port) {
+/** Rejects if nothing listens on the loopback `port`. */
+export async function probePort(port) {
   const socket = connect(port, '127.0.0.1');
   await once(socket, 'connect');
   socket.destroy();

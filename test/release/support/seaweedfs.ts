@@ -30,7 +30,8 @@ export async function startSeaweedFs(folder) {
   await startProgram(
     'weed',
     ['server', ...Object.entries(flags).map(([name, value]) => `-${name}=${value}`)],
-    { port },
+    // weed writes its log files to TMPDIR.
+    { port, env: { ...process.env, TMPDIR: folder } },
   );
 
   const client = new Client({ endPoint: '127.0.0.1', port, useSSL: false, ...KEYS });
