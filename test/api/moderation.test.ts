@@ -1,3 +1,4 @@
+import { setRole } from '@qaris/server/admin/commands';
 import { expect, test } from 'vitest';
 import { refusalsAmong } from '../support/api-client';
 import { freshMarket, ids } from '../support/api-test';
@@ -230,6 +231,18 @@ test('lifting a suspension leaves the case actioned while its target is hidden',
 
   const { items } = await moderator.listCases({ query: { state: 'decided' } });
   expect(items).toMatchObject([{ status: 'actioned' }]);
+});
+
+test('the history identifies a moderator who has no name by their address', async () => {
+  await market.reportBy(1, 'user', (await market.member()).id);
+  const moderator = await market.signIn({ email: 'mod@example.com' });
+  await setRole(market.app.services.db, moderator.email, 'moderator');
+  const { id, revision } = await getFirstCase(moderator);
+  await moderator.decideCase({ id, body: { action: 'dismiss', reason: 'سبب', revision } });
+
+  expect((await moderator.getCase({ id })).history).toMatchObject([
+    { moderatorName: 'mod@example.com' },
+  ]);
 });
 
 test('a user files twenty reports a day', async () => {

@@ -152,7 +152,8 @@ export class CaseQueue {
         'label as caseLabel',
         'action',
         'reason',
-        'displayName as moderatorName',
+        // A moderator who has only ever used the console has no display name.
+        sql<string | null>`coalesce(nullif(display_name, ''), email, phone)`.as('moderatorName'),
         'decisions.createdAt',
       ])
       .where((eb) => eb.or({ 'cases.id': id, ownerId }))

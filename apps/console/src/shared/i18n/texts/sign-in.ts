@@ -30,7 +30,7 @@ export const noAccess = {
   notModerator: { ar: 'هذا الحساب ليس حساب مشرف', en: 'This account is not a moderator' },
   suspended: { ar: 'هذا الحساب موقوف', en: 'This account is suspended' },
   hint: {
-    ar: 'اللوحة لمشرفي قارس فقط. راجع مسؤول النظام، أو اخرج وادخل بحساب آخر.',
-    en: 'The console is for Qaris moderators. Ask the operator for access, or sign out and use another account.',
+    ar: 'اللوحة لمشرفي قارس فقط. اطلب الصلاحية من مسؤول النظام وستُفتح هنا تلقائيًا، أو اخرج وادخل بحساب آخر.',
+    en: 'The console is for Qaris moderators. Ask the operator for access and it opens here by itself, or sign out and use another account.',
   },
 } as const satisfies Section;
