@@ -113,7 +113,13 @@ test(`nothing acknowledged is lost or doubled by ${KILLS} kills and as many data
   }
   const trades = await Promise.all(traders.map((finish) => finish()));
 
-  await expect.poll(() => column("select id from commissions where status <> 'paid'")).toEqual([]);
+  // The job that finds unconfirmed payments runs once a minute, and may need two runs.
+  await expect
+    .poll(() => column("select id from commissions where status <> 'paid'"), {
+      interval: 1000,
+      timeout: 180_000,
+    })
+    .toEqual([]);
   for (const { listings, messages, payments, buyer, seller, conversationId } of trades) {
     expect(payments.length).toBeGreaterThan(0);
     expect(
