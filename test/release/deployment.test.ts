@@ -9,7 +9,7 @@ import { cameraPhoto, inspectPhoto } from '../support/photos';
 import { connect } from '../support/sockets';
 import { Deployment } from './support/deployment';
 import { startTrading } from './support/mixed-load';
-import { eventually, probePort, run } from './support/programs';
+import { probePort, run, waitUntil } from './support/programs';
 
 const KILLS = Number(process.env.KILLS ?? 3);
 
@@ -170,7 +170,7 @@ test('a stopping server finishes the request that it has', async () => {
   // "100 Continue" proves that the request is in flight, and a closed port that the stop has begun.
   await once(request, 'continue');
   market.servers[0].signal('SIGTERM');
-  await eventually(() => expect(probePort(market.ports[0])).rejects.toThrow('ECONNREFUSED'));
+  await waitUntil(() => expect(probePort(market.ports[0])).rejects.toThrow('ECONNREFUSED'));
 
   const [response] = await once(request.end('{"email":"late@example.com"}'), 'response');
   expect(response.resume().statusCode).toBe(200);

@@ -10,7 +10,7 @@ import { cuttableLink } from './database-link';
 import { startInvoices } from './invoices';
 import { startKannel } from './kannel';
 import { startNginx } from './nginx';
-import { eventually, run, startProgram, stopPrograms } from './programs';
+import { run, startProgram, stopPrograms, waitUntil } from './programs';
 import { startSeaweedFs } from './seaweedfs';
 
 /** A copy of the tree, built as the deployment page says, and then stripped of dev/ and test/. */
@@ -105,7 +105,7 @@ export class Deployment extends Market {
   }
 
   codeSentTo(address) {
-    return eventually(() => this.textTo(address).match(/\d{6}/)[0]);
+    return waitUntil(() => this.textTo(address).match(/\d{6}/)[0]);
   }
 
   async close() {

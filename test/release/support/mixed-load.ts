@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
-import { eventually } from './programs';
+import { waitUntil } from './programs';
 
 /** The load outruns the daily limits. Skipping locked rows rules out a deadlock with the servers. */
 function resetDailyQuotas(market) {
@@ -23,19 +23,19 @@ export async function startTrading(market) {
 
   async function postAndPay() {
     const draftId = randomUUID();
-    const { id } = await eventually(() =>
+    const { id } = await waitUntil(() =>
       seller.post({ draftId, categoryId: 'parts', priceSar: 700 }),
     );
     if (acknowledged.listings.push(id) % 3 !== 0) return;
 
     await resetDailyQuotas(market);
-    const commission = await eventually(async () => {
+    const commission = await waitUntil(async () => {
       const { items } = await seller.listCommissions();
       return (
         items.find(({ listingId }) => listingId === id) ?? seller.closeListing({ id, body: {} })
       );
     });
-    market.gateway.pay((await eventually(() => seller.payCommission(commission))).checkoutUrl);
+    market.gateway.pay((await waitUntil(() => seller.payCommission(commission))).checkoutUrl);
     acknowledged.payments.push(commission.id);
     // Sometimes the answer never comes, and then only the servers' own polling can find the payment.
     await seller.checkCommission(commission).catch(() => undefined);
@@ -43,7 +43,7 @@ export async function startTrading(market) {
 
   async function chat() {
     const message = { conversationId, clientId: randomUUID(), text: 'كم آخر؟' };
-    await eventually(async () => {
+    await waitUntil(async () => {
       const reply = await socket.connect().timeout(2000).emitWithAck('message:send', message);
       if (!reply.ok) throw new Error(reply.code);
       acknowledged.messages.push(reply.message.id);

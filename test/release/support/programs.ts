@@ -27,7 +27,7 @@ export async function startProgram(command, args, { port, ...options } = {}) {
   child.on('close', () => running.delete(program));
 
   if (port) {
-    await eventually(() => probePort(port)).catch(() => {
+    await waitUntil(() => probePort(port)).catch(() => {
       throw new Error(`${command} did not start:\n${program.output.slice(-2000)}`);
     });
   }
@@ -41,7 +41,7 @@ export async function probePort(port) {
   socket.destroy();
 }
 
-export function eventually(attempt, timeout = 60_000) {
+export function waitUntil(attempt, timeout = 60_000) {
   return vi.waitFor(attempt, { timeout, interval: 100 });
 }
 

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import getPort from 'get-port';
 import { Client } from 'minio';
-import { eventually, startProgram } from './programs';
+import { startProgram, waitUntil } from './programs';
 
 const KEYS = { accessKey: 'qaris', secretKey: 'seaweed-secret' };
 
@@ -35,8 +35,8 @@ export async function startSeaweedFs(folder) {
   );
 
   const client = new Client({ endPoint: '127.0.0.1', port, useSSL: false, ...KEYS });
-  await eventually(() => client.makeBucket('photos'));
-  await eventually(() => client.putObject('photos', 'ready', 'yes'));
+  await waitUntil(() => client.makeBucket('photos'));
+  await waitUntil(() => client.putObject('photos', 'ready', 'yes'));
   return {
     S3_URL: `http://127.0.0.1:${port}`,
     S3_BUCKET: 'photos',
