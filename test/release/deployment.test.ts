@@ -156,6 +156,10 @@ test(`nothing acknowledged is lost or doubled by ${KILLS} kills and as many data
     expect.objectContaining({ id: 'parts', activeCount: total('listings') - total('payments') }),
   );
   expect(market.logs.map(({ output }) => output).join('')).not.toContain('"status":500');
+  // Unlike the app, a test socket does not reconnect and refetch when its server resumes listening.
+  const relayListeners = `select pid from pg_stat_activity
+    where datname = current_database() and state = 'idle' and query like 'LISTEN "socket.io%'`;
+  await expect.poll(() => column(relayListeners)).toHaveLength(2);
   await expectChatAcrossServers();
   console.log(
     `Acknowledged: ${total('listings')} listings, ${total('messages')} messages, ${total('payments')} payments.`,
