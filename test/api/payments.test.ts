@@ -58,6 +58,22 @@ test('a forged callback pays nothing, and a repeated one changes nothing', async
   await expect(pay()).rejects.toMatchObject({ status: 409, code: 'already_paid' });
 });
 
+test('polling checks an unconfirmed payment ahead of a backlog of ended sessions', async () => {
+  gateway.settle(await pay(), 'paid');
+  await market.sql(
+    `insert into payment_sessions (id, commission_id, amount_sar, is_live, creating_until, check_after, created_at)
+    select gen_random_uuid(), commission_id, amount_sar, false, created_at, created_at, created_at
+    from payment_sessions, generate_series(1, 50)`,
+  );
+  await market.sql(
+    `insert into payment_attempts (session_id, status, failure, earlier_declines, created_at)
+    select id, 'failed', 'gateway_unavailable', '{}', created_at from payment_sessions where not is_live`,
+  );
+
+  await pollAfter(1);
+  expect(await commission()).toMatchObject({ status: 'paid' });
+});
+
 test('a retry reuses the session, and the old decline does not fail it', async () => {
   const reference = await pay();
   gateway.settle(reference, 'failed');

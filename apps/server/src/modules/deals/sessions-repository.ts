@@ -19,11 +19,13 @@ export function findSession(
     .executeTakeFirst();
 }
 
+/** Live sessions come first, so that rechecks of ended ones cannot delay an unconfirmed payment. */
 export function findDueForCheck(db: Db, now: Instant): Promise<SessionRow[]> {
   return db
     .selectFrom('paymentSessions')
     .selectAll()
     .where('checkAfter', '<=', now)
+    .orderBy('isLive', 'desc')
     .orderBy('checkAfter')
     .limit(50)
     .execute();
