@@ -1,4 +1,5 @@
 export * from './calendar';
+export * from './bidi';
 export * from './categories';
 export * from './category-fit';
 export * from './cities';

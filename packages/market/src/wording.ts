@@ -1,3 +1,4 @@
+import { leftToRight, preventLineBreaks } from './bidi';
 import type { DealKind, RatePeriod } from './categories';
 import { CONDITION_NAMES, SPEC_FIELDS, type Condition, type SpecKey, type Specs } from './fields';
 import { nameIn, type Bilingual, type Language } from './language';
@@ -41,23 +42,11 @@ export const LISTING_WORDS = {
   },
 } as const;
 
-/** Keeps "-18 °C" or a phone number in order inside Arabic text. */
-export function leftToRight(text: string): string {
-  return `\u202A${text}\u202C`;
-}
-
-/** Does the same for each temperature below zero in what a user wrote. */
-export function keepSignsInOrder(text: string): string {
-  return text.replace(
-    /(^|[\s(])([-−][\d٠-٩]{1,2}(?![\d٠-٩])(?: ?°C?)?)/g,
-    `$1${leftToRight('$2')}`,
-  );
-}
-
 export function measureIn(language: Language, value: number | string, unit: Unit): string {
   const text =
     `${unit === 'year' ? value : groupThousands(value)} ${UNIT_NAMES[unit][language]}`.trim();
-  return unit === 'celsius' && language === 'ar' ? leftToRight(text) : text;
+  if (unit !== 'celsius') return text;
+  return language === 'ar' ? leftToRight(text) : preventLineBreaks(text);
 }
 
 /** A specification as it is read, or nothing if the listing does not state it. */

@@ -71,5 +71,5 @@ export function timeAgo(instant: Instant): string {
 export function factLine(...facts: (string | false | null | undefined)[]): string {
   // The marks stop a number from joining the Latin or Arabic word beside it.
   const mark = currentLanguage() === 'ar' ? '\u200F' : '\u200E';
-  return facts.filter(Boolean).join(`${mark} · `);
+  return facts.filter(Boolean).join(`${mark}\u00A0· `);
 }

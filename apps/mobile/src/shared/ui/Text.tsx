@@ -1,4 +1,4 @@
-import { keepSignsInOrder } from '@qaris/market';
+import { formatUserText } from '@qaris/market';
 import { typeScale, type FontWeight, type TypeStep } from '@qaris/tokens';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
@@ -40,7 +40,7 @@ export function Text({
       ]}
       {...props}
     >
-      {isQuoted && typeof children === 'string' ? keepSignsInOrder(children) : children}
+      {isQuoted && typeof children === 'string' ? formatUserText(children) : children}
     </NativeText>
   );
 }

@@ -2,7 +2,7 @@ import type { Listing } from '@qaris/contract';
 import {
   cityById,
   CLOSED_AS,
-  keepSignsInOrder,
+  formatUserText,
   LISTING_WORDS,
   listingFacts,
   measureIn,
@@ -63,7 +63,7 @@ export function listingPage(listing: Listing, language: Language, publicUrl: str
       </div>
       <div>
         <h1>
-          <bdi>{keepSignsInOrder(title)}</bdi>
+          <bdi>{formatUserText(title)}</bdi>
         </h1>
         <strong class="price">{price}</strong>
         <p>
@@ -80,7 +80,7 @@ export function listingPage(listing: Listing, language: Language, publicUrl: str
           </div>
         ))}
       </dl>
-      {description && <section dir="auto">{keepSignsInOrder(description)}</section>}
+      {description && <section dir="auto">{formatUserText(description)}</section>}
       <p class="note">{LISTING_WORDS.directDeal[language]}</p>
       <a class="button" href={`qaris://listing/${id}`}>
         {WORDS.openInApp[language]}
