@@ -17,6 +17,7 @@ import {
 } from '@/shared/i18n';
 import { openSite } from '@/shared/lib/site';
 import {
+  ActionRow,
   Awaiting,
   Body,
   BrandMark,
@@ -131,16 +132,19 @@ export function AccountPage(): ReactNode {
 
 function ProfileCard({ me }: { me: User }): ReactNode {
   const t = useT();
+  const editButton = (
+    <Button
+      isSmall
+      look="outlined"
+      label={t('common.edit')}
+      onPress={() => router.push('/profile')}
+    />
+  );
   return (
     <Card>
-      <PersonLine person={me} detail={factLine(me.city && cityName(me.city), me.email)}>
-        <Button
-          isSmall
-          look="outlined"
-          label={t('common.edit')}
-          onPress={() => router.push('/profile')}
-        />
-      </PersonLine>
+      <ActionRow action={editButton}>
+        <PersonLine person={me} detail={factLine(me.city && cityName(me.city), me.email)} />
+      </ActionRow>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { PersonLine, useBlocked } from '@/entities/person';
 import { UnblockButton } from '@/features/block';
 import { useT } from '@/shared/i18n';
-import { Card, PagedList, Screen } from '@/shared/ui';
+import { ActionRow, Card, PagedList, Screen } from '@/shared/ui';
 
 export function BlockedPage(): ReactNode {
   const t = useT();
@@ -12,9 +12,9 @@ export function BlockedPage(): ReactNode {
         query={useBlocked()}
         renderItem={(person) => (
           <Card>
-            <PersonLine person={person}>
-              <UnblockButton userId={person.id} />
-            </PersonLine>
+            <ActionRow action={<UnblockButton userId={person.id} />}>
+              <PersonLine person={person} />
+            </ActionRow>
           </Card>
         )}
         empty={{ icon: 'ban', title: t('block.empty'), hint: t('block.emptyHint') }}

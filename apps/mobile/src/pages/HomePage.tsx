@@ -12,7 +12,7 @@ export function HomePage(): ReactNode {
   const wordmark = (
     <Row>
       <BrandMark size={32} />
-      <Text role="heading" size="title">
+      <Text role="heading" size="title" allowFontScaling={false}>
         {t('common.appName')}
       </Text>
     </Row>

@@ -8,7 +8,7 @@ import { RateButton } from '@/features/rate';
 import { ReportAction } from '@/features/report';
 import { useT } from '@/shared/i18n';
 import { goHome } from '@/shared/lib/navigation';
-import { Awaiting, Card, Choices, Column, MoreMenu, Screen } from '@/shared/ui';
+import { ActionRow, Awaiting, Card, Choices, Column, MoreMenu, Screen } from '@/shared/ui';
 import { ListingList } from '@/widgets/ListingList';
 import { RatingList } from '@/widgets/RatingList';
 
@@ -29,9 +29,9 @@ export function SellerPage(): ReactNode {
   const header = (
     <Column gap="sm">
       <Card>
-        <PersonLine person={seller}>
-          <FollowButton sellerId={id} />
-        </PersonLine>
+        <ActionRow action={<FollowButton sellerId={id} />}>
+          <PersonLine person={seller} />
+        </ActionRow>
         <CallButton trader={seller} isSmall />
         <RateButton trader={seller} />
       </Card>

@@ -64,7 +64,7 @@ export function timeAgo(instant: Instant): string {
   if (age < HOUR) return t('time.minutesAgo', { count: Math.floor(age / MINUTE) });
   if (age < DAY) return t('time.hoursAgo', { count: Math.floor(age / HOUR) });
   if (age < 30 * DAY) return t('time.daysAgo', { count: Math.floor(age / DAY) });
-  return formatMoment(instant, 'd MMMM yyyy');
+  return formatMoment(instant, age < 330 * DAY ? 'd MMM' : 'MMM yyyy');
 }
 
 /** Joins short facts into one line, leaving out those that are missing. */

@@ -7,6 +7,8 @@ import {
 } from '@qaris/tokens';
 import { StyleSheet, useColorScheme } from 'react-native';
 
+export * from './text-scale';
+
 export const FONT_FAMILIES: Record<FontWeight, string> = {
   regular: 'IBMPlexSansArabic-Regular',
   semibold: 'IBMPlexSansArabic-SemiBold',

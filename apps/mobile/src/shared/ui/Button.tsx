@@ -1,7 +1,7 @@
 import { radius, size, space } from '@qaris/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { styleHook, useInk, type Ink } from '../theme';
+import { MAX_CONTROL_TEXT_SCALE, styleHook, useInk, useIsNarrowLayout, type Ink } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -43,6 +43,8 @@ export function Button({
   const ink = isDisabled ? 'textFaint' : INKS[look];
   const spinnerColor = useInk(ink);
   const isCompact = isSmall || look === 'link';
+  // Where a row is short of room, each button starts from its label's width and drops its icon.
+  const isCondensed = useIsNarrowLayout() && flex !== undefined;
   return (
     <Touchable
       aria-label={label}
@@ -54,19 +56,20 @@ export function Button({
         isCompact && styles.compact,
         styles[look],
         isDisabled && look !== 'link' && styles.disabled,
-        { flex },
+        isCondensed ? [styles.condensed, { flexGrow: flex }] : { flex },
       ]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={spinnerColor} />
       ) : (
-        icon && <Icon name={icon} ink={ink} size={isCompact ? 18 : 20} />
+        icon && !isCondensed && <Icon name={icon} ink={ink} size={isCompact ? 18 : 20} />
       )}
       <Text
         size={isCompact ? 'small' : 'body'}
         weight="semibold"
         ink={ink}
         isCentered
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
         style={styles.label}
       >
         {label}
@@ -79,6 +82,7 @@ const useStyles = styleHook((colors) => ({
   button: {
     minHeight: size.button,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -86,6 +90,7 @@ const useStyles = styleHook((colors) => ({
     gap: space.sm,
   },
   compact: { minHeight: size.target },
+  condensed: { flexShrink: 1, alignSelf: 'stretch', paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   main: { backgroundColor: colors.action },
   strong: { backgroundColor: colors.inverse },

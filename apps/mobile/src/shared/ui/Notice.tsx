@@ -1,7 +1,7 @@
 import { radius, space, type ToneName } from '@qaris/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useColors } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { useColors, useIsNarrowLayout } from '../theme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
@@ -17,20 +17,25 @@ interface Props {
 export function Notice({ text, tone = 'neutral', icon, action }: Props): ReactNode {
   const { tint, edge } = useColors()[tone];
   const isAlert = tone === 'danger';
+  const isNarrow = useIsNarrowLayout();
+  const button = action && <Button look="link" {...action} />;
   return (
-    <Row
+    <View
       role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tint, borderColor: edge }]}
     >
-      <Icon
-        name={icon ?? (isAlert ? 'alert-circle-outline' : 'information-circle-outline')}
-        ink={tone}
-      />
-      <Text size="small" ink={tone} style={styles.text}>
-        {text}
-      </Text>
-      {action && <Button look="link" {...action} />}
-    </Row>
+      <Row>
+        <Icon
+          name={icon ?? (isAlert ? 'alert-circle-outline' : 'information-circle-outline')}
+          ink={tone}
+        />
+        <Text size="small" ink={tone} style={styles.text}>
+          {text}
+        </Text>
+        {!isNarrow && button}
+      </Row>
+      {isNarrow && button}
+    </View>
   );
 }
 

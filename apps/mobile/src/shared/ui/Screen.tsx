@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../api/connection';
 import { useT } from '../i18n';
 import { goBack } from '../lib/navigation';
-import { styleHook } from '../theme';
+import { MAX_CONTROL_TEXT_SCALE, styleHook } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
@@ -44,7 +44,14 @@ export function Screen({
           {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
           <View style={styles.title}>
             {typeof title === 'string' ? (
-              <Text role="heading" size={isTab ? 'title' : 'heading'} numberOfLines={1}>
+              <Text
+                role="heading"
+                size={isTab ? 'title' : 'heading'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                minimumFontScale={0.75}
+                maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+              >
                 {title}
               </Text>
             ) : (
@@ -78,5 +85,10 @@ const useStyles = styleHook((colors) => ({
   tabBar: { paddingStart: space.lg },
   title: { flex: 1 },
   pinned: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.xs },
-  offline: { justifyContent: 'center', padding: space.xs, backgroundColor: colors.warning.tint },
+  offline: {
+    justifyContent: 'center',
+    rowGap: 0,
+    padding: space.xs,
+    backgroundColor: colors.warning.tint,
+  },
 }));

@@ -3,7 +3,7 @@ import { typeScale, type FontWeight, type TypeStep } from '@qaris/tokens';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { useDirection } from '../i18n';
-import { FONT_FAMILIES, useInk, type Ink } from '../theme';
+import { FONT_FAMILIES, MAX_TEXT_SCALE, useInk, type Ink } from '../theme';
 
 interface Props extends TextProps {
   size?: TypeStep;
@@ -13,8 +13,6 @@ interface Props extends TextProps {
   /** Written by a user, so it runs in its own direction whatever the app's language. */
   isQuoted?: boolean;
 }
-
-export const LARGEST_TEXT_SCALE = 1.6;
 
 export function Text({
   size = 'body',
@@ -31,7 +29,7 @@ export function Text({
   const { fontSize, lineHeight, weight: usualWeight } = typeScale[size];
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
         { fontSize, lineHeight, color, fontFamily: FONT_FAMILIES[weight ?? usualWeight] },
         isQuoted ? { alignSelf: 'flex-start', maxWidth: '100%' } : { writingDirection: direction },

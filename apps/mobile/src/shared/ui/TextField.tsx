@@ -2,11 +2,13 @@ import { size, space, typeScale } from '@qaris/tokens';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useDirection, useT } from '../i18n';
-import { FONT_FAMILIES, styleHook, useColors } from '../theme';
+import { FONT_FAMILIES, MAX_TEXT_SCALE, styleHook, useColors, useTextScale } from '../theme';
 import { Field, useFieldBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { LARGEST_TEXT_SCALE, Text } from './Text';
+import { Text } from './Text';
+
+const GROWING_PADDING = 10;
 
 interface BoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -36,13 +38,14 @@ export function TextBox({
   const colors = useColors();
   const direction = useDirection();
   const [isFocused, setIsFocused] = useState(false);
+  const oneLineHeight = typeScale.body.lineHeight * useTextScale() + 2 * GROWING_PADDING;
   return (
     <View style={useFieldBox(hasError, isFocused)}>
       {before}
       <TextInput
         aria-label={label}
         aria-invalid={hasError}
-        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={colors.textFaint}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
@@ -55,7 +58,7 @@ export function TextBox({
           // What is typed finds its own direction. The placeholder has the language's.
           isLatin ? { writingDirection: 'ltr' } : !input.value && { writingDirection: direction },
           input.multiline && styles.multiline,
-          isGrowing && [styles.growing, !input.value && styles.oneLine],
+          isGrowing && [styles.growing, !input.value && { height: oneLineHeight }],
           style,
         ]}
         {...input}
@@ -120,7 +123,6 @@ const useStyles = styleHook((colors) => ({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 140, paddingVertical: space.md, textAlignVertical: 'top' },
-  growing: { minHeight: size.field - 2, maxHeight: 120, paddingVertical: 10 },
-  oneLine: { height: size.field - 2 },
+  growing: { minHeight: size.field - 2, maxHeight: 120, paddingVertical: GROWING_PADDING },
   clear: { marginEnd: -space.md },
 }));

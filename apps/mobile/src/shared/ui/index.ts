@@ -1,3 +1,4 @@
+export * from './ActionRow';
 export * from './ActionSheet';
 export * from './Avatar';
 export * from './Awaiting';

@@ -1,10 +1,10 @@
 import type { Person } from '@qaris/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Card, Row, Touchable } from '@/shared/ui';
+import { ActionRow, Card, Touchable } from '@/shared/ui';
 import { PersonLine } from './PersonLine';
 
-/** A card that opens someone's page, with a button beside their name. */
+/** A card that opens someone's page, with an optional button. */
 export function PersonCard({
   person,
   children,
@@ -14,16 +14,11 @@ export function PersonCard({
 }): ReactNode {
   return (
     <Card>
-      <Row>
-        <Touchable
-          role="link"
-          onPress={() => router.push(`/seller/${person.id}`)}
-          style={{ flex: 1 }}
-        >
+      <ActionRow action={children}>
+        <Touchable role="link" onPress={() => router.push(`/seller/${person.id}`)}>
           <PersonLine person={person} />
         </Touchable>
-        {children}
-      </Row>
+      </ActionRow>
     </Card>
   );
 }

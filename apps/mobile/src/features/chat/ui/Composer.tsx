@@ -68,7 +68,7 @@ export function Composer({ conversation, isNew, onSend }: Props): ReactNode {
       />
       <Column fills>
         <TextBox
-          label={t('chat.placeholder')}
+          label={t('chat.inputLabel')}
           placeholder={t('chat.placeholder')}
           multiline
           isGrowing

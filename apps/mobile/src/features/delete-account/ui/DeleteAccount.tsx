@@ -54,7 +54,7 @@ export function DeleteAccount({ onDeleted }: { onDeleted: () => void }): ReactNo
           <Card tone="brand">
             <Text size="small">{t('leaving.owes')}</Text>
             {unpaid.map(({ id, amountSar }) => (
-              <Row key={id} spreads>
+              <Row key={id} spreads wraps>
                 <Text size="heading">{exactSar(amountSar)}</Text>
                 <Button
                   isSmall
