@@ -2,7 +2,6 @@ import { radius, size, space } from '@qaris/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { styleHook } from '../theme';
-import { useFieldBox } from './Field';
 import { Column } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,11 +12,21 @@ export interface ToggleProps {
   error?: string;
   isOn: boolean;
   isDisabled?: boolean;
+  /** Inside a `Menu`, which draws the border. */
+  isMenuRow?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
 /** A switch whose whole row is the target. It is drawn here, because the system's follows only the system's direction. */
-export function Toggle({ label, hint, error, isOn, isDisabled, onChange }: ToggleProps): ReactNode {
+export function Toggle({
+  label,
+  hint,
+  error,
+  isOn,
+  isDisabled,
+  isMenuRow,
+  onChange,
+}: ToggleProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -26,10 +35,14 @@ export function Toggle({ label, hint, error, isOn, isDisabled, onChange }: Toggl
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      style={[useFieldBox(Boolean(error)), styles.row]}
+      style={[
+        styles.row,
+        isMenuRow ? styles.menuRow : styles.box,
+        Boolean(error) && styles.invalid,
+      ]}
     >
       <Column fills>
-        <Text weight="semibold">{label}</Text>
+        <Text weight={isMenuRow ? 'regular' : 'semibold'}>{label}</Text>
         {(error ?? hint) && (
           <Text size="caption" ink={error ? 'danger' : 'textFaint'}>
             {error ?? hint}
@@ -44,7 +57,22 @@ export function Toggle({ label, hint, error, isOn, isDisabled, onChange }: Toggl
 }
 
 const useStyles = styleHook((colors) => ({
-  row: { minHeight: size.button, paddingVertical: space.sm },
+  row: {
+    minHeight: size.button,
+    paddingVertical: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
+  menuRow: { paddingHorizontal: space.lg },
+  box: {
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  invalid: { borderColor: colors.danger.ink },
   track: {
     width: 48,
     padding: 3,

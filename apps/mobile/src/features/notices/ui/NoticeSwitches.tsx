@@ -1,8 +1,9 @@
-import { NOTIFICATION_TYPES, type NotificationType } from '@qaris/contract';
+import type { NotificationType } from '@qaris/contract';
 import type { ReactNode } from 'react';
 import { api, useServerSettings } from '@/shared/api';
 import { useT } from '@/shared/i18n';
-import { Awaiting, Body, Column, Toggle } from '@/shared/ui';
+import { Awaiting, Body, Menu, Toggle } from '@/shared/ui';
+import { getTypesInGroup, NOTIFICATION_GROUPS } from '../model/groups';
 
 export function NoticeSwitches(): ReactNode {
   const t = useT();
@@ -16,18 +17,21 @@ export function NoticeSwitches(): ReactNode {
   const muted = settings.types;
   return (
     <Body>
-      <Column gap="sm">
-        {NOTIFICATION_TYPES.map((type) => (
-          <Toggle
-            key={type}
-            label={t(`noticeKind.${type}`)}
-            isOn={!muted.includes(type)}
-            onChange={(isOn) =>
-              change({ types: isOn ? muted.filter((other) => other !== type) : [...muted, type] })
-            }
-          />
-        ))}
-      </Column>
+      {NOTIFICATION_GROUPS.map((group) => (
+        <Menu key={group} title={t(`noticeGroup.${group}`)}>
+          {getTypesInGroup(group).map((type) => (
+            <Toggle
+              key={type}
+              isMenuRow
+              label={t(`noticeKind.${type}`)}
+              isOn={!muted.includes(type)}
+              onChange={(isOn) =>
+                change({ types: isOn ? muted.filter((other) => other !== type) : [...muted, type] })
+              }
+            />
+          ))}
+        </Menu>
+      ))}
     </Body>
   );
 }

@@ -14,6 +14,13 @@ export const savedSearch = {
   },
 } as const satisfies Section;
 
+export const noticeGroup = {
+  deals: { ar: 'المحادثات والصفقات', en: 'Chats and deals' },
+  listings: { ar: 'إعلانات تهمّني', en: 'Listings I watch' },
+  work: { ar: 'الطلبات وعروضي', en: 'Requests and my offers' },
+  account: { ar: 'حسابي', en: 'My account' },
+} as const satisfies Section;
+
 export const noticeKind = {
   message: { ar: 'الرسائل', en: 'Messages' },
   followed_post: { ar: 'جديد من أتابعهم', en: 'Sellers I follow' },
