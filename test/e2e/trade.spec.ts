@@ -107,7 +107,8 @@ test('a named buyer rates the seller, who also turns on the call button', async 
   await sellers.tap('Confirm the deal');
 
   await buyers.openCard('How was your deal');
-  await buyers.tap('Rate your deal', '4 out of 5');
+  await buyers.tap('Rate your deal');
+  await buyers.choose('4 out of 5');
   await buyers.fill({ 'A short comment': 'As described' });
   await buyers.tap('Send the rating');
   await buyers.choose('Ratings');

@@ -17,3 +17,9 @@ test.each(['light', 'dark'])('text is readable on every %s ground', (scheme) => 
   ];
   expect(pairs.filter(([ink, ground]) => contrast(ink, ground) < 4.5)).toEqual([]);
 });
+
+test.each(['light', 'dark'])('inputs and switches have a contrast of 3 in %s', (scheme) => {
+  const { control, page, card } = colorRoles[scheme];
+  expect(contrast(control, page)).toBeGreaterThanOrEqual(3);
+  expect(contrast(control, card)).toBeGreaterThanOrEqual(3);
+});

@@ -30,6 +30,8 @@ export interface ColorRoles extends Record<ToneName, Tone> {
   sunken: string;
   hairline: string;
   outline: string;
+  /** An input's border and a switch's track, which need a contrast of 3 to be found. */
+  control: string;
   text: string;
   textSoft: string;
   textFaint: string;
@@ -54,6 +56,7 @@ export const colorRoles: Record<ColorScheme, ColorRoles> = {
     sunken: slate[100],
     hairline: slate[200],
     outline: slate[300],
+    control: '#7F8EA3',
     text: slate[900],
     textSoft: slate[600],
     textFaint: slate[500],
@@ -78,6 +81,7 @@ export const colorRoles: Record<ColorScheme, ColorRoles> = {
     sunken: slate[800],
     hairline: '#243147',
     outline: slate[600],
+    control: slate[500],
     text: slate[50],
     textSoft: slate[300],
     textFaint: slate[400],

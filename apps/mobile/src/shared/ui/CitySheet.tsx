@@ -76,7 +76,7 @@ export function CitySheet({ value, noneLabel, onChange, onClose }: Props): React
 }
 
 const useStyles = styleHook((colors) => ({
-  search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  search: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
   list: { paddingHorizontal: space.lg, paddingBottom: size.button },
   row: {
     minHeight: size.button,

@@ -101,7 +101,7 @@ const useStyles = styleHook((colors) => ({
     gap: space.sm,
     borderRadius: radius.control,
     borderWidth: 1,
-    borderColor: colors.outline,
+    borderColor: colors.control,
     backgroundColor: colors.card,
   },
   focused: { borderColor: colors.text },

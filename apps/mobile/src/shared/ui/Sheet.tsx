@@ -43,8 +43,16 @@ const useStyles = styleHook((colors) => ({
     marginTop: space.xl,
     borderTopStartRadius: radius.sheet,
     borderTopEndRadius: radius.sheet,
+    overflow: 'hidden',
     backgroundColor: colors.page,
   },
   tall: { flex: 1 },
-  header: { paddingStart: space.lg, paddingEnd: space.sm, paddingTop: space.md },
+  header: {
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
 }));

@@ -78,7 +78,7 @@ const useStyles = styleHook((colors) => ({
     padding: 3,
     alignItems: 'flex-start',
     borderRadius: radius.pill,
-    backgroundColor: colors.outline,
+    backgroundColor: colors.control,
   },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.action },
   fixed: { opacity: 0.45 },

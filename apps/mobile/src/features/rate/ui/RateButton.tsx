@@ -4,9 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { PersonLine } from '@/entities/person';
 import { api, refresh } from '@/shared/api';
-import { FormText, useField, useSchemaForm } from '@/shared/form';
+import { FormText, useSchemaForm } from '@/shared/form';
 import { useT } from '@/shared/i18n';
-import { Button, Field, IconButton, Row, Sheet, showToast } from '@/shared/ui';
+import { Button, Sheet, showToast } from '@/shared/ui';
+import { StarsField } from './StarsField';
 
 export function RateButton({ trader }: { trader: Trader }): ReactNode {
   const t = useT();
@@ -60,25 +61,5 @@ function RatingSheet({ trader, onClose }: { trader: Trader; onClose: () => void 
         />
       </FormProvider>
     </Sheet>
-  );
-}
-
-function StarsField(): ReactNode {
-  const t = useT();
-  const { value, onChange, error } = useField<number>('stars');
-  return (
-    <Field label={t('rating.howWasIt')} error={error}>
-      <Row>
-        {[1, 2, 3, 4, 5].map((stars) => (
-          <IconButton
-            key={stars}
-            icon={stars <= (value ?? 0) ? 'star' : 'star-outline'}
-            ink="brand"
-            label={t('rating.stars', { stars })}
-            onPress={() => onChange(stars)}
-          />
-        ))}
-      </Row>
-    </Field>
   );
 }
