@@ -6,7 +6,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Price } from '@/entities/listing';
 import { REQUEST_LOOKS, requestLine } from '@/entities/request';
-import { Column, Icon, Notice, Pill, Row, Text, Touchable } from '@/shared/ui';
+import { Column, Icon, IconDisc, Notice, Pill, Row, Text, Touchable } from '@/shared/ui';
 
 export function subjectLine({ listing, request, requestId }: Conversation): string {
   if (requestId) return request ? requestLine(request) : t('request.gone');
@@ -18,15 +18,18 @@ export function ChatSubject({ conversation }: { conversation: Conversation }): R
   const { listing, request, requestId } = conversation;
   if (request)
     return (
-      <Notice
-        icon={REQUEST_LOOKS[request.type].icon}
-        tone="cold"
-        text={subjectLine(conversation)}
-        action={{
-          label: t('request.details'),
-          onPress: () => router.push(`/request/${requestId}`),
-        }}
-      />
+      <Touchable role="link" onPress={() => router.push(`/request/${requestId}`)}>
+        <Row gap="md">
+          <IconDisc
+            name={REQUEST_LOOKS[request.type].icon}
+            tone={REQUEST_LOOKS[request.type].tone}
+          />
+          <Text size="small" weight="semibold" numberOfLines={2} style={{ flex: 1 }}>
+            {subjectLine(conversation)}
+          </Text>
+          <Icon name="chevron-forward" ink="textFaint" />
+        </Row>
+      </Touchable>
     );
   if (!listing) return <Notice icon="eye-off-outline" text={subjectLine(conversation)} />;
   return (
@@ -41,7 +44,7 @@ export function ChatSubject({ conversation }: { conversation: Conversation }): R
           <Text size="small" weight="semibold" numberOfLines={1} isQuoted>
             {listing.title}
           </Text>
-          <Price listing={listing} />
+          <Price listing={listing} hidesDailyRate />
         </Column>
         {listing.status === 'closed' && (
           <Pill tone="success" label={t(`closedAs.${listing.dealKind}`)} />

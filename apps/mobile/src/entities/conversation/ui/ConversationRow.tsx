@@ -55,7 +55,7 @@ export function ConversationRow({
                 numberOfLines={1}
                 isQuoted
               >
-                {preview}
+                {preview ?? t('chat.noMessages')}
               </Text>
             </Column>
             <Badge count={unreadCount} />

@@ -7,9 +7,14 @@ import { Row, Text } from '@/shared/ui';
 interface Props {
   listing: Pick<ListingCard, 'priceSar' | 'ratePeriod'>;
   isLarge?: boolean;
+  hidesDailyRate?: boolean;
 }
 
-export function Price({ listing: { priceSar, ratePeriod }, isLarge }: Props): ReactNode {
+export function Price({
+  listing: { priceSar, ratePeriod },
+  isLarge,
+  hidesDailyRate,
+}: Props): ReactNode {
   const t = useT();
   const noteSize = isLarge ? 'small' : 'caption';
   return (
@@ -22,7 +27,7 @@ export function Price({ listing: { priceSar, ratePeriod }, isLarge }: Props): Re
           {t(`perPeriod.${ratePeriod}`)}
         </Text>
       )}
-      {priceSar && ratePeriod === 'month' && (
+      {priceSar && ratePeriod === 'month' && !hidesDailyRate && (
         <Text size={noteSize} ink="textFaint">
           ({t('listing.dailyRate', { price: sar(dailyRate(priceSar)) })})
         </Text>

@@ -7,6 +7,7 @@ export const chat = {
     ar: 'سجّل الدخول لتراسل المعلنين وتتابع ردودهم.',
     en: 'Sign in to message sellers and read their replies.',
   },
+  noMessages: { ar: 'لا توجد رسائل بعد', en: 'No messages yet' },
   start: { ar: 'راسل المعلن', en: 'Chat with the seller' },
   inputLabel: { ar: 'اكتب رسالة', en: 'Write a message' },
   placeholder: { ar: 'اكتب رسالة', en: 'Message' },
