@@ -36,7 +36,7 @@ test('the name, avatar and phone can be changed, and unsaved typing is asked abo
 }) => {
   const user = await market.member();
   const phone = await openPhone(user, { path: '/account' });
-  await phone.tap('Edit', 'Change photo');
+  await phone.tap('Edit', 'Add a photo');
   await phone.pickPhotos('red');
   await expect.poll(async () => (await user.getMe()).avatarUrl).not.toBeNull();
   await phone.fill({ Name: 'Najd Fleet' });

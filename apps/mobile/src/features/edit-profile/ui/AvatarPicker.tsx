@@ -22,7 +22,7 @@ export function AvatarPicker({ me }: { me: User }): ReactNode {
       <Button
         look="link"
         icon="camera-outline"
-        label={t('account.changeAvatar')}
+        label={t(me.avatarUrl ? 'account.changeAvatar' : 'photo.add')}
         isBusy={upload.isPending || update.isPending}
         onPress={() => setIsChoosing(true)}
       />

@@ -46,7 +46,7 @@ export const account = {
   },
   activity: { ar: 'نشاطي', en: 'My activity' },
   settings: { ar: 'الإعدادات', en: 'Settings' },
-  editProfile: { ar: 'تعديل الملف', en: 'Edit profile' },
+  editProfile: { ar: 'تعديل الملف الشخصي', en: 'Edit profile' },
   name: { ar: 'الاسم', en: 'Name' },
   namePlaceholder: { ar: 'اسمك أو اسم مؤسستك', en: "Your name, or your company's" },
   changeAvatar: { ar: 'تغيير الصورة', en: 'Change photo' },

@@ -1,7 +1,7 @@
 import type { Section } from './section';
 
 export const chat = {
-  empty: { ar: 'لا محادثات بعد', en: 'No chats yet' },
+  empty: { ar: 'لا توجد محادثات بعد', en: 'No chats yet' },
   emptyHint: { ar: 'افتح أي إعلان وراسل صاحبه.', en: 'Open any listing and message its owner.' },
   guestHint: {
     ar: 'سجّل الدخول لتراسل المعلنين وتتابع ردودهم.',
@@ -42,7 +42,7 @@ export const notices = {
   title: { ar: 'الإشعارات', en: 'Notifications' },
   readAll: { ar: 'قراءة الكل', en: 'Mark all read' },
   markRead: { ar: 'تحديد كمقروء', en: 'Mark as read' },
-  empty: { ar: 'لا إشعارات', en: 'Nothing new' },
+  empty: { ar: 'لا توجد إشعارات', en: 'Nothing new' },
   emptyHint: {
     ar: 'تصلك هنا الرسائل وجديد من تتابعهم.',
     en: 'Messages and news from sellers you follow arrive here.',

@@ -34,7 +34,7 @@ export const common = {
   goHome: { ar: 'تصفّح الإعلانات', en: 'Browse listings' },
   leaveQuestion: { ar: 'الخروج دون حفظ؟', en: 'Leave without saving?' },
   leaveHint: { ar: 'ستفقد ما كتبته هنا.', en: 'What you typed here will be lost.' },
-  leave: { ar: 'اخرج', en: 'Leave' },
+  leave: { ar: 'خروج', en: 'Leave' },
   crashed: { ar: 'حدث خطأ غير متوقع', en: 'Something went wrong' },
 } as const satisfies Section;
 

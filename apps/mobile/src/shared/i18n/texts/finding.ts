@@ -15,7 +15,7 @@ export const search = {
   placeholder: { ar: 'دينا، ثيرمو كينج، كمبروسر…', en: 'Dyna, Thermo King, compressor…' },
   filters: { ar: 'تصفية', en: 'Filters' },
   showResults: { ar: 'اعرض النتائج', en: 'Show results' },
-  reset: { ar: 'إعادة الضبط', en: 'Reset' },
+  reset: { ar: 'مسح الكل', en: 'Reset' },
   remove: { ar: 'إزالة {{filter}}', en: 'Remove {{filter}}' },
   empty: { ar: 'لا توجد إعلانات مطابقة', en: 'No listings match' },
   emptyHint: { ar: 'جرّب كلمات أقل أو وسّع التصفية.', en: 'Try fewer words or wider filters.' },
@@ -33,7 +33,7 @@ export const search = {
   maxYear: { ar: 'إلى موديل', en: 'To year' },
   minTons: { ar: 'أقل حمولة', en: 'Min tons' },
   maxTons: { ar: 'أعلى حمولة', en: 'Max tons' },
-  reachesFrozen: { ar: 'تصل إلى {{temperature}}', en: 'Reaches {{temperature}}' },
+  reachesFrozen: { ar: 'تبريد حتى {{temperature}}', en: 'Reaches {{temperature}}' },
 } as const satisfies Section;
 
 export const sort = {

@@ -13,14 +13,14 @@ export const saved = {
     ar: 'اضغط على القلب في أي إعلان لتجده هنا.',
     en: 'Tap the heart on any listing to keep it here.',
   },
-  followsEmpty: { ar: 'لا تتابع أحدًا بعد', en: 'You follow nobody yet' },
+  followsEmpty: { ar: 'لم تتابع أحدًا بعد', en: 'You follow nobody yet' },
   followsHint: {
     ar: 'تابِع معلنًا ليصلك جديده أولًا بأول.',
     en: 'Follow a seller to hear of each new listing.',
   },
   interest: { ar: 'يهمّك', en: 'Of interest' },
-  sellerListings: { ar: 'إعلاناته', en: 'Listings' },
-  sellerEmpty: { ar: 'لا إعلانات نشطة الآن', en: 'No active listings just now' },
+  sellerListings: { ar: 'الإعلانات', en: 'Listings' },
+  sellerEmpty: { ar: 'لا توجد إعلانات نشطة الآن', en: 'No active listings just now' },
 } as const satisfies Section;
 
 export const block = {

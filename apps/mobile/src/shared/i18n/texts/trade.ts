@@ -2,12 +2,12 @@ import type { NotificationType } from '@qaris/contract';
 import type { Section } from './section';
 
 export const savedSearch = {
-  title: { ar: 'بحوثي المحفوظة', en: 'Saved searches' },
+  title: { ar: 'عمليات البحث المحفوظة', en: 'Saved searches' },
   save: { ar: 'نبّهني بالجديد', en: 'Alert me' },
   isSaved: { ar: 'التنبيه مفعّل', en: 'Alert is on' },
   saved: { ar: 'سننبّهك بكل إعلان جديد يطابق بحثك', en: 'We will tell you of each new match' },
   everything: { ar: 'كل الإعلانات', en: 'All listings' },
-  empty: { ar: 'لا بحوث محفوظة', en: 'No saved searches' },
+  empty: { ar: 'لم تحفظ أي بحث بعد', en: 'No saved searches' },
   emptyHint: {
     ar: 'ابحث عمّا تريد ثم اضغط «نبّهني بالجديد».',
     en: 'Search for what you want, then tap "Alert me".',
@@ -24,13 +24,13 @@ export const noticeGroup = {
 export const noticeKind = {
   message: { ar: 'الرسائل', en: 'Messages' },
   followed_post: { ar: 'جديد من أتابعهم', en: 'Sellers I follow' },
-  saved_search: { ar: 'البحوث المحفوظة', en: 'Saved searches' },
+  saved_search: { ar: 'جديد يطابق بحثي', en: 'Saved searches' },
   price_drop: { ar: 'انخفاض سعر في المفضلة', en: 'Price drops on favourites' },
   new_request: { ar: 'الطلبات القريبة', en: 'Requests near me' },
   return_load: { ar: 'حمولات على طريق رجعتي', en: 'Loads on my way back' },
   request_response: { ar: 'العروض على طلباتي', en: 'Offers on my requests' },
   offer_accepted: { ar: 'قبول عرضي', en: 'My offer is accepted' },
-  request_matched: { ar: 'اختيار عرض غيري', en: 'Another offer is chosen' },
+  request_matched: { ar: 'اختيار عرض آخر', en: 'Another offer is chosen' },
   rating_invite: { ar: 'دعوات التقييم', en: 'Invitations to rate' },
   commission_due: { ar: 'العمولات المستحقة', en: 'Commissions due' },
   moderation: { ar: 'قرارات الإشراف', en: 'Moderation decisions' },
@@ -48,7 +48,7 @@ export const trip = {
     en: 'Tell us your way back, and we show you the loads along it.',
   },
   loadsTitle: { ar: 'حمولات على طريقك', en: 'Loads on your way' },
-  noLoads: { ar: 'لا حمولة مناسبة حتى الآن', en: 'No load fits yet' },
+  noLoads: { ar: 'لا توجد حمولة مناسبة بعد', en: 'No load fits yet' },
   noLoadsHint: { ar: 'ننبّهك فور نشر طلب على طريقك.', en: 'We will tell you as soon as one does.' },
   loads: {
     ar: {
@@ -69,9 +69,9 @@ export const trip = {
 
 export const priceGuide = {
   title: { ar: 'دليل الأسعار', en: 'Price guide' },
-  median: { ar: 'الوسيط {{price}}', en: 'Median {{price}}' },
+  median: { ar: 'السعر الأوسط {{price}}', en: 'Median {{price}}' },
   basis: {
-    ar: 'النطاق المعتاد للأسعار المطلوبة، لا أسعار البيع. الإعلانات المشابهة: {{listings}}.',
+    ar: 'ما يطلبه المعلنون عادةً في إعلانات مشابهة (عددها {{listings}})، وقد يختلف السعر النهائي.',
     en: 'The usual range of asking prices, not sale prices, in {{listings}} similar listings.',
   },
 } as const satisfies Section;
@@ -82,15 +82,15 @@ export const rating = {
     ar: 'التقييم {{average}} من 5، وعدد المقيّمين {{raters}}',
     en: 'Rated {{average}} out of 5 by {{raters}}',
   },
-  rate: { ar: 'قيّم تعاملك معه', en: 'Rate your deal' },
+  rate: { ar: 'قيّم التعامل', en: 'Rate your deal' },
   howWasIt: { ar: 'كيف كان التعامل؟', en: 'How did it go?' },
   stars: { ar: '{{stars}} من 5', en: '{{stars}} out of 5' },
   comment: { ar: 'تعليق قصير', en: 'A short comment' },
   send: { ar: 'أرسل التقييم', en: 'Send the rating' },
   sent: { ar: 'شكرًا لتقييمك', en: 'Thank you for your rating' },
-  empty: { ar: 'لا تقييمات بعد', en: 'No ratings yet' },
+  empty: { ar: 'لا توجد تقييمات بعد', en: 'No ratings yet' },
   earned: {
-    ar: 'لا يقيّم إلا من تمّت بينهما صفقة.',
+    ar: 'التقييم متاح لطرفي الصفقة بعد إتمامها.',
     en: 'Only people who closed a deal together can rate each other.',
   },
   buyer: { ar: 'مع من تمّت الصفقة؟', en: 'Who was the deal with?' },
