@@ -9,10 +9,9 @@ import type { Settings } from '../../core/settings';
 import type { Catalogue } from '../listings/catalogue';
 import { associationFiles } from './app-links';
 import { findVersions } from './app-versions';
-import { documentPage, DOCUMENTS } from './pages/documents';
+import { documentPage, DOCUMENTS, MISSING_LISTING } from './pages/documents';
 import { renderPage, type SitePage } from './pages/frame';
 import { listingPage } from './pages/listing';
-import { WORDS } from './pages/words';
 
 export function appHandlers(db: Db, settings: Settings): Handlers<typeof appRoutes> {
   const stores = { ios: settings.IOS_STORE_URL, android: settings.ANDROID_STORE_URL };
@@ -51,7 +50,7 @@ export function serveSite(http: FastifyInstance, settings: Settings, catalogue: 
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       return send(reply.code(404), (language) =>
-        documentPage({ title: WORDS.gone }, language, settings.SUPPORT_EMAIL),
+        documentPage(MISSING_LISTING, language, settings.SUPPORT_EMAIL),
       );
     }
   });

@@ -13,10 +13,11 @@ interface SiteDocument extends Partial<Policy> {
   title: Bilingual;
   opening?: Bilingual;
   showsContact?: true;
+  showsStoreButtons?: true;
 }
 
 export const DOCUMENTS: Record<string, SiteDocument> = {
-  '/': { title: WORDS.tagline, opening: WORDS.pitch },
+  '/': { title: WORDS.tagline, opening: WORDS.pitch, showsStoreButtons: true },
   '/terms': TERMS_OF_USE,
   '/privacy': PRIVACY_POLICY,
   '/support': { title: WORDS.support, opening: WORDS.supportText, showsContact: true },
@@ -24,8 +25,14 @@ export const DOCUMENTS: Record<string, SiteDocument> = {
   '/payments/return': { title: WORDS.checking },
 };
 
+export const MISSING_LISTING: SiteDocument = {
+  title: WORDS.gone,
+  opening: WORDS.goneHint,
+  showsStoreButtons: true,
+};
+
 export function documentPage(
-  { title, opening, showsContact, clauses = [] }: SiteDocument,
+  { title, opening, showsContact, showsStoreButtons, clauses = [] }: SiteDocument,
   language: Language,
   supportEmail: string,
 ): SitePage {
@@ -42,5 +49,5 @@ export function documentPage(
       ))}
     </>
   );
-  return { title: title[language], body };
+  return { title: title[language], body, showsStoreButtons };
 }

@@ -9,6 +9,8 @@ export interface SitePage {
   title: string;
   head?: ComponentChildren;
   body: ComponentChildren;
+  /** Makes the store links the page's main action, instead of links in the footer. */
+  showsStoreButtons?: true;
 }
 
 const FOOTER = {
@@ -18,12 +20,31 @@ const FOOTER = {
   '/delete-account': ACCOUNT_DELETION.title,
 };
 
+function renderStoreLinks(
+  settings: Settings,
+  language: Language,
+  asButtons = false,
+): ComponentChildren {
+  const storeUrls = {
+    'App Store': settings.IOS_STORE_URL,
+    'Google Play': settings.ANDROID_STORE_URL,
+  };
+  return Object.entries(storeUrls)
+    .filter(([, url]) => url)
+    .map(([store, url]) => (
+      <a key={store} href={url} class={asButtons ? 'button' : undefined}>
+        {asButtons ? `${WORDS.getApp[language]} ${store}` : store}
+      </a>
+    ));
+}
+
 export function renderPage(
-  { title, head, body }: SitePage,
+  { title, head, body, showsStoreButtons }: SitePage,
   language: Language,
   settings: Settings,
 ): string {
   const query = language === 'en' ? '?lang=en' : '';
+  const storeLinks = renderStoreLinks(settings, language, showsStoreButtons);
   return `<!doctype html>${renderToString(
     <html lang={language} dir={language === 'ar' ? 'rtl' : 'ltr'}>
       <head>
@@ -38,10 +59,12 @@ export function renderPage(
           <a href={`/${query}`}>{WORDS.name[language]}</a>
           <a href={query ? '?lang=ar' : '?lang=en'}>{WORDS.otherLanguage[language]}</a>
         </header>
-        <main>{body}</main>
+        <main>
+          {body}
+          {showsStoreButtons && storeLinks}
+        </main>
         <footer>
-          {settings.IOS_STORE_URL && <a href={settings.IOS_STORE_URL}>App Store</a>}
-          {settings.ANDROID_STORE_URL && <a href={settings.ANDROID_STORE_URL}>Google Play</a>}
+          {!showsStoreButtons && storeLinks}
           {Object.entries(FOOTER).map(([path, name]) => (
             <a key={path} href={path + query}>
               {name[language]}

@@ -82,7 +82,7 @@ export function listingPage(listing: Listing, language: Language, publicUrl: str
       </dl>
       {description && <section dir="auto">{formatUserText(description)}</section>}
       <p class="note">{LISTING_WORDS.directDeal[language]}</p>
-      <a class="button" href={`qaris://listing/${id}`}>
+      <a class="button pinned" href={`qaris://listing/${id}`}>
         {WORDS.openInApp[language]}
       </a>
     </>

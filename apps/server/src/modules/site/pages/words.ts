@@ -22,5 +22,7 @@ export const WORDS = {
     en: "In the app, open Account, then Delete account. If you no longer have the app, send the account's phone or e-mail to:",
   },
   gone: { ar: 'هذا الإعلان لم يعد متاحًا', en: 'This listing is no longer available' },
+  goneHint: { ar: 'تجد إعلانات أخرى في تطبيق قارس.', en: 'Find other listings in the Qaris app.' },
+  getApp: { ar: 'حمّل التطبيق من', en: 'Get the app on' },
   checking: { ar: 'نتحقق من عملية الدفع…', en: 'Checking your payment…' },
 } satisfies Record<string, Bilingual>;
