@@ -22,6 +22,7 @@ import { ReportAction } from '@/features/report';
 import { CopyLinkAction, ShareButton } from '@/features/share-listing';
 import { cityName, factLine, nameOf, timeAgo, useT } from '@/shared/i18n';
 import { goHome } from '@/shared/lib/navigation';
+import { useIsNarrowLayout } from '@/shared/theme';
 import {
   ActionBar,
   Awaiting,
@@ -53,6 +54,7 @@ function ListingScreen({ listing }: { listing: Listing }): ReactNode {
   const t = useT();
   const isOwn = useUserId() === listing.ownerId;
   const { categoryId, dealKind, type, ratePeriod, specs } = listing;
+  const title = useIsNarrowLayout() ? t('listing.title') : nameOf(CATEGORIES[categoryId]);
   useCountView(isOwn ? null : listing.categoryId);
   const tools = (
     <>
@@ -66,7 +68,7 @@ function ListingScreen({ listing }: { listing: Listing }): ReactNode {
     </>
   );
   return (
-    <Screen title={nameOf(CATEGORIES[listing.categoryId])} tools={tools}>
+    <Screen title={title} tools={tools}>
       <Body>
         <View style={{ marginHorizontal: -space.lg, marginTop: -space.lg }}>
           <Gallery

@@ -44,6 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               weight={isCurrent ? 'bold' : 'regular'}
               ink={isCurrent ? 'text' : 'textFaint'}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.15}
             >
               {t(`tabs.${name}`)}

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 export const MAX_TEXT_SCALE = 1.6;
-/** For top bars and buttons, which share one line and have little room to wrap. */
+/** For top bars, buttons and chips, which share one line and have little room to wrap. */
 export const MAX_CONTROL_TEXT_SCALE = 1.3;
 const MIN_REGULAR_WIDTH = 350;
 

@@ -1,7 +1,7 @@
 import { radius, size, space } from '@qaris/tokens';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { styleHook } from '../theme';
+import { MAX_CONTROL_TEXT_SCALE, styleHook } from '../theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -36,7 +36,13 @@ export function Chip({
     >
       <View style={[styles.chip, isChosen && styles.chosen]}>
         {icon && <Icon name={icon} size={16} ink={ink} />}
-        <Text size="small" weight="semibold" ink={ink} style={styles.label}>
+        <Text
+          size="small"
+          weight="semibold"
+          ink={ink}
+          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
         {endIcon && <Icon name={endIcon} size={14} ink={ink} />}
