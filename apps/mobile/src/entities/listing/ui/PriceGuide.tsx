@@ -42,24 +42,35 @@ export function PriceGuide({
 
   return (
     <Card style={{ padding: space.md, gap: space.xs }}>
-      <Row spreads wraps>
-        <Text size="small" weight="bold">
-          {t('priceGuide.title')}
-        </Text>
-        <Text size="small" weight="semibold" ink="cold">
-          {t('priceGuide.median', { price: sar(medianSar) })}
-        </Text>
+      <Text role="heading" size="small" weight="bold">
+        {t('priceGuide.title')}
+      </Text>
+      <Row wraps gap="xs" style={{ columnGap: space.lg }}>
+        {price && (
+          <Row>
+            <View style={styles.dot} />
+            <Text size="small" weight="semibold" ink="brand">
+              {t('priceGuide.thisPrice')}
+            </Text>
+          </Row>
+        )}
+        <Row>
+          <View style={styles.median} />
+          <Text size="small" weight="semibold" ink="cold">
+            {t('priceGuide.median', { price: sar(medianSar) })}
+          </Text>
+        </Row>
       </Row>
       <View style={styles.track}>
         <View style={styles.range} />
-        <View style={[styles.median, placeOf(medianSar)]} />
-        {price && <View style={[styles.dot, placeOf(price)]} />}
+        <View style={[styles.median, styles.medianOnTrack, placeOf(medianSar)]} />
+        {price && <View style={[styles.dot, styles.dotOnTrack, placeOf(price)]} />}
       </View>
-      <Row spreads style={styles.ends}>
-        <Text size="caption" weight="semibold" ink="textSoft">
+      <Row spreads>
+        <Text size="caption" weight="semibold" ink="textSoft" isCentered style={styles.rangeLabel}>
           {sar(lowSar)}
         </Text>
-        <Text size="caption" weight="semibold" ink="textSoft">
+        <Text size="caption" weight="semibold" ink="textSoft" isCentered style={styles.rangeLabel}>
           {sar(highSar)}
         </Text>
       </Row>
@@ -84,16 +95,17 @@ const useStyles = styleHook((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.cold.edge,
   },
-  median: { position: 'absolute', width: 2, height: DOT, backgroundColor: colors.cold.ink },
+  medianOnTrack: { position: 'absolute' },
+  median: { width: 2, height: DOT, backgroundColor: colors.cold.ink },
   dot: {
-    position: 'absolute',
     width: DOT,
     height: DOT,
-    marginStart: -DOT / 2,
     borderRadius: radius.pill,
     borderWidth: 2,
     borderColor: colors.card,
     backgroundColor: colors.brand.ink,
   },
-  ends: { marginHorizontal: `${MARGIN_PERCENT / 2}%` },
+  dotOnTrack: { position: 'absolute', marginStart: -DOT / 2 },
+  // Centres each label under its end of the range.
+  rangeLabel: { width: `${2 * MARGIN_PERCENT}%` },
 }));

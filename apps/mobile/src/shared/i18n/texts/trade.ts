@@ -69,6 +69,7 @@ export const trip = {
 
 export const priceGuide = {
   title: { ar: 'دليل الأسعار', en: 'Price guide' },
+  thisPrice: { ar: 'هذا السعر', en: 'This price' },
   median: { ar: 'السعر الأوسط {{price}}', en: 'Median {{price}}' },
   basis: {
     ar: 'ما يطلبه المعلنون عادةً في إعلانات مشابهة (عددها {{listings}})، وقد يختلف السعر النهائي.',
