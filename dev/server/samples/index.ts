@@ -35,17 +35,17 @@ async function addAccounts({ services, clock }: DevApp): Promise<UserIds> {
 }
 
 async function addListings({ services, clock }: DevApp, userIds: UserIds): Promise<void> {
-  clock.shift = 0;
-  const uploaded = await Promise.all(
-    SAMPLE_LISTINGS.map(async (listing) => {
-      const uploads = listing.pictures.map(async (picture) =>
-        services.media.upload(userIds[listing.owner], await drawPicture(picture)),
-      );
-      return { ...listing, photos: (await Promise.all(uploads)).map(({ url }) => url) };
-    }),
-  );
-  for (const listing of uploaded.sort((a, b) => b.minutesAgo - a.minutesAgo)) {
+  // One listing at a time: a long queue of sharp jobs fills Node's thread pool, and a new database
+  // connection then times out waiting there for its DNS lookup.
+  for (const listing of SAMPLE_LISTINGS) {
+    const ownerId = userIds[listing.owner];
     clock.shift = -listing.minutesAgo * MINUTE;
-    await services.listings.publish(userIds[listing.owner], ListingInput.parse(listing));
+    const uploads = await Promise.all(
+      listing.pictures.map(async (picture) =>
+        services.media.upload(ownerId, await drawPicture(picture)),
+      ),
+    );
+    const photos = uploads.map(({ url }) => url);
+    await services.listings.publish(ownerId, ListingInput.parse({ ...listing, photos }));
   }
 }

@@ -88,4 +88,25 @@ export const RENT_DAILY: CategorySample[] = [
       ['quarter', -25],
     ),
   },
+  {
+    ...DAILY_DYNA,
+    owner: 'dateFarm',
+    minutesAgo: 8 * DAY,
+    title: 'دينا مبردة باليومية داخل القصيم',
+    description: 'تناسب التمور والخضار. السعر مع السائق، والديزل على المستأجر.',
+    city: 'buraydah',
+    priceSar: 420,
+    specs: {
+      make: 'Hino',
+      model: '300',
+      year: 2022,
+      capacityTons: 4,
+      unitTempMinC: 0,
+      withDriver: true,
+    },
+    pictures: album(
+      { type: 'dyna', colour: 'white', stripe: 'green', livery: 'solid', scene: 'palms' },
+      ['quarter', 'side'],
+    ),
+  },
 ];
