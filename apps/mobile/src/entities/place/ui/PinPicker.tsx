@@ -39,6 +39,7 @@ export function PinPicker(props: Props): ReactNode {
           onPress={locate.mutate}
         />
         <Button
+          flex={1}
           isSmall
           look="outlined"
           icon="map-outline"

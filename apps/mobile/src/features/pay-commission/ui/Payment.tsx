@@ -1,4 +1,5 @@
 import type { Commission } from '@qaris/contract';
+import { formatUserText } from '@qaris/market';
 import { space } from '@qaris/tokens';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
@@ -45,7 +46,7 @@ export function Payment({
     return (
       <>
         <Column style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
-          <Row spreads>
+          <Row spreads wraps>
             <Text weight="semibold">{t('deal.commission')}</Text>
             <Text size="heading" ink="brand">
               {exactSar(checkout.amountSar)}
@@ -66,7 +67,10 @@ export function Payment({
   return (
     <>
       <Body>
-        <Headline title={t(`payment.${status}Headline`)} hint={listing?.title} />
+        <Headline
+          title={t(`payment.${status}Headline`)}
+          hint={listing ? formatUserText(listing.title) : undefined}
+        />
         {failure && <Notice tone="danger" text={t(`paymentFailure.${failure}`)} />}
         <Totals {...commission} />
         <Notice icon="lock-closed-outline" text={t('payment.secure')} />

@@ -64,6 +64,7 @@ export function StepBar({
             size="caption"
             isCentered
             numberOfLines={1}
+            adjustsFontSizeToFit
             weight={index === current ? 'bold' : 'regular'}
             ink={index === current ? 'text' : 'textFaint'}
           >
