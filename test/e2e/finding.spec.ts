@@ -82,3 +82,19 @@ test('a listing shows its facts, the direct-deal notice and full-screen photos',
   await phone.tap('Close');
   await phone.seesNo('Photo 2 of 2');
 });
+
+test('the feed under a deep-linked screen loads only its first page', async ({
+  market,
+  openPhone,
+}) => {
+  const owner = await market.member();
+  const { id, photos } = await owner.post({ description: 'The linked truck' });
+  for (let index = 0; index < 25; index++) await owner.post({ photos });
+
+  const phone = await openPhone(undefined, { path: `/listing/${id}` });
+  await phone.sees('The linked truck');
+  await phone.page.waitForLoadState('networkidle');
+
+  const urls = (await phone.page.requests()).map((request) => request.url());
+  expect(urls.filter((url) => url.includes('cursor='))).toEqual([]);
+});

@@ -1,5 +1,6 @@
 import { space } from '@qaris/tokens';
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showFailure, useIsOnline, type PagedQuery } from '../api';
@@ -24,6 +25,7 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const { result, restart, loadMore } = query;
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const [isPulled, setIsPulled] = useState(false);
 
   function reload(): void {
@@ -46,7 +48,8 @@ export function PagedList<Item extends { id: string }>({
           <NextPageState query={query} />
         </View>
       }
-      onEndReached={loadMore}
+      // A covered screen can measure zero height, and would then load every page.
+      onEndReached={isFocused ? loadMore : undefined}
       onEndReachedThreshold={1.5}
       refreshing={isPulled && isOnline}
       onRefresh={reload}
