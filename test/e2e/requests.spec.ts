@@ -323,3 +323,14 @@ for (const [role, expected] of [
     await phone.sees(expected);
   });
 }
+
+test("a request form opened by a deep link defaults to the member's city", async ({
+  market,
+  openPhone,
+}) => {
+  const owner = await market.member({ city: 'dammam' });
+
+  const phone = await openPhone(owner, { path: '/new-request?type=transport' });
+
+  await phone.sees('Dammam');
+});

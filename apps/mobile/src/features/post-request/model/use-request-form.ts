@@ -8,15 +8,23 @@ import { getRequestDraft, updateRequestDraft } from './request-drafts';
 
 /** The request form, restored from its draft and saved to it on every change. */
 export function useRequestForm(initialType: RequestType): SchemaForm<TypedRequest, RequestInput> {
+  const profileCity = useMe().data?.city;
   // Only the first render's defaults count, so `clientId` is stable across retries and restarts.
   const defaults = {
     type: initialType,
     clientId: newId(),
-    originCity: useMe().data?.city,
+    originCity: profileCity,
     pickupDate: riyadhDay(new Date().toISOString()),
   };
   const form = useSchemaForm(RequestInput, getRequestDraft(initialType)?.values ?? defaults);
-  const { subscribe } = form;
+  const { getValues, resetField, subscribe } = form;
+
+  // After a cold start or a sign-in, the profile loads later than the first render.
+  useEffect(() => {
+    if (profileCity && !getValues('originCity'))
+      resetField('originCity', { defaultValue: profileCity });
+  }, [profileCity, getValues, resetField]);
+
   useEffect(
     () =>
       subscribe({
