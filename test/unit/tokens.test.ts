@@ -11,6 +11,7 @@ test.each(['light', 'dark'])('text is readable on every %s ground', (scheme) => 
       [...grounds, ...tones.map(({ tint }) => tint)].map((ground) => [ink, ground]),
     ),
     ...tones.flatMap(({ ink, tint }) => [...grounds, tint].map((ground) => [ink, ground])),
+    ...tones.map(({ tint }) => [colors.brand.ink, tint]),
     [colors.onAction, colors.action],
     [colors.onInverse, colors.inverse],
     [colors.onCharcoalSoft, colors.charcoal],

@@ -14,8 +14,7 @@ export function leftToRight(text: string): string {
   return `\u202A${preventLineBreaks(text)}\u202C`;
 }
 
-/** Does the same for each temperature below zero in what a user wrote. */
-export function keepSignsInOrder(text: string): string {
+function embedNegativeTemperatures(text: string): string {
   return text.replace(
     NEGATIVE_TEMPERATURE,
     (_, prefix: string, temperature: string) => prefix + leftToRight(temperature),
@@ -27,7 +26,7 @@ export function keepSignsInOrder(text: string): string {
  * letter, so an Arabic paragraph that starts with a Latin word gets a right-to-left mark.
  */
 export function formatUserText(text: string): string {
-  return keepSignsInOrder(text)
+  return embedNegativeTemperatures(text)
     .split('\n')
     .map((paragraph) => (needsRightToLeftMark(paragraph) ? RIGHT_TO_LEFT_MARK : '') + paragraph)
     .join('\n');

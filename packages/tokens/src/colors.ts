@@ -68,7 +68,7 @@ export const colorRoles: Record<ColorScheme, ColorRoles> = {
     onCharcoal: WHITE,
     onCharcoalSoft: slate[300],
     scrim: 'rgba(10, 16, 29, 0.62)',
-    neutral: { ink: slate[600], tint: '#E9EEF5', edge: slate[200] },
+    neutral: { ink: slate[600], tint: '#EDF1F7', edge: slate[200] },
     brand: { ink: ORANGE, tint: '#FFF4EB', edge: '#FDBA8C' },
     cold: { ink: '#0369A1', tint: '#E6F5FE', edge: '#A5DCFA' },
     success: { ink: '#047857', tint: '#E7F9F0', edge: '#8FE0BC' },

@@ -1,4 +1,4 @@
-import { keepSignsInOrder } from '@qaris/market';
+import { formatUserText } from '@qaris/market';
 import type { ReactNode } from 'react';
 import { cn } from '../lib/cn';
 
@@ -18,7 +18,7 @@ export function UserText({ isOneLine, className, children }: Props): ReactNode {
         className,
       )}
     >
-      {keepSignsInOrder(children)}
+      {formatUserText(children)}
     </bdi>
   );
 }

@@ -77,7 +77,7 @@ export function FormCity({
         label={t('city.label')}
         icon="location-outline"
         value={value ? cityName(value) : undefined}
-        placeholder={noneLabel ?? t('city.choose')}
+        placeholder={noneLabel ?? t(field.fills ? 'city.chooseShort' : 'city.choose')}
         error={error}
         onPress={() => setIsChoosing(true)}
         {...field}

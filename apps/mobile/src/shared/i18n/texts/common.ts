@@ -49,6 +49,7 @@ export const tabs = {
 export const city = {
   label: { ar: 'المدينة', en: 'City' },
   choose: { ar: 'اختر المدينة', en: 'Choose a city' },
+  chooseShort: { ar: 'اختر', en: 'Choose' },
   search: { ar: 'ابحث عن مدينة', en: 'Search for a city' },
   all: { ar: 'كل المدن', en: 'All cities' },
   noneFound: {

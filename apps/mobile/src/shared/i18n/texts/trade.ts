@@ -41,7 +41,7 @@ export const trip = {
   find: { ar: 'ابحث لي عن حمولة', en: 'Find me a load' },
   day: { ar: 'يوم الرجعة', en: 'Day' },
   tons: { ar: 'الحمولة المتاحة', en: 'Free capacity' },
-  tempClass: { ar: 'أبرد ما تنقله', en: 'Coldest you can carry' },
+  tempClass: { ar: 'تبريد شاحنتك', en: 'Coldest you can carry' },
   empty: { ar: 'لا ترجع فاضي', en: 'Do not drive back empty' },
   emptyHint: {
     ar: 'سجّل طريق رجعتك، ونعرض عليك الحمولات التي على دربك.',
