@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, stat } from 'node:fs/promises';
 import { beforeAll, expect, test } from 'vitest';
 import { runExpo } from '../../dev/server/expo';
 
@@ -26,3 +26,10 @@ test.each(['ios', 'android'])(
     expect(ours.filter((source) => /(^|\/)(dev|test|bench)\//.test(source))).toEqual([]);
   },
 );
+
+test.each(['ios', 'android'])('the %s bundle is at most 6 MB', async (platform) => {
+  const { fileMetadata } = JSON.parse(await readFile('apps/mobile/dist/metadata.json', 'utf8'));
+  const { size } = await stat(`apps/mobile/dist/${fileMetadata[platform].bundle}`);
+
+  expect(size).toBeLessThanOrEqual(6_000_000);
+});
