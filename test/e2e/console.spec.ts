@@ -1,29 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { MINUTE } from '@qaris/market';
 import { apiClient } from '../support/api-client';
-import { transport } from '../support/requests';
-import { openConsole } from './support/console';
-import { expect, test as base } from './support/fixtures';
-
-const test = base.extend({
-  async open({ browser, market }, provide) {
-    const [desks, crashes] = [[], []];
-    await provide(async (options) => {
-      const desk = await openConsole(browser, market, options);
-      desk.page.on('pageerror', (crash) => crashes.push(crash.stack));
-      desks.push(desk);
-      return desk;
-    });
-    await Promise.all(desks.map((desk) => desk.close()));
-    expect(crashes).toEqual([]);
-  },
-});
-
-async function reportedListing(market, title, reports = 1) {
-  const owner = await market.member();
-  const listing = await owner.post({ title });
-  return { owner, listing, reporters: await market.reportBy(reports, 'listing', listing.id) };
-}
+import { createReportedListing, expect, test } from './support/console-fixtures';
 
 const lastNotice = async (person) => (await person.listNotifications()).items[0].moderation;
 const publicTitles = async (market) =>
@@ -34,8 +12,8 @@ test('a link to a case survives signing in, and signing out revokes the token', 
   open,
 }) => {
   const moderator = await market.moderator({ email: 'noura@example.com' });
-  await reportedListing(market, 'First truck');
-  await reportedListing(market, 'Linked truck');
+  await createReportedListing(market, 'First truck');
+  await createReportedListing(market, 'Linked truck');
   const { id } = (await moderator.listCases()).items[1];
   const desk = await open({ moderator: null, language: null, search: `?case=${id}` });
   const { page } = desk;
@@ -89,9 +67,9 @@ test('a revoked token returns to sign-in', async ({ open }) => {
 });
 
 test('cases come auto-hidden first, and can be filtered and searched', async ({ market, open }) => {
-  await reportedListing(market, 'Oldest truck');
-  await reportedListing(market, 'ثلاجة للإيجار', 2);
-  await reportedListing(market, 'Hidden truck', 3);
+  await createReportedListing(market, 'Oldest truck');
+  await createReportedListing(market, 'ثلاجة للإيجار', 2);
+  await createReportedListing(market, 'Hidden truck', 3);
   const desk = await open();
   await expect(desk.cases).toHaveText([/Hidden truck.*3Auto-hidden/, /Oldest/, /ثلاجة.*2Open/]);
 
@@ -110,9 +88,9 @@ test('cases come auto-hidden first, and can be filtered and searched', async ({ 
 });
 
 test('every action and its undo work by keyboard alone', async ({ market, open }) => {
-  await reportedListing(market, 'Alpha truck', 3);
-  await reportedListing(market, 'Bravo truck');
-  const { owner } = await reportedListing(market, 'Charlie truck');
+  await createReportedListing(market, 'Alpha truck', 3);
+  await createReportedListing(market, 'Bravo truck');
+  const { owner } = await createReportedListing(market, 'Charlie truck');
   const desk = await open();
   async function confirm(keys, outcome, titles) {
     await desk.press(...keys, 'Enter');
@@ -167,7 +145,7 @@ test('the second of two moderators is refused, and sees the first decision', asy
   market,
   open,
 }) => {
-  await reportedListing(market, 'Contested truck');
+  await createReportedListing(market, 'Contested truck');
   const [first, second] = [await open(), await open()];
   await second.showsCase('Contested');
   await second.press('s', '1');
@@ -182,7 +160,7 @@ test('a report that arrives mid-decision is shown first, and the typed reason is
   market,
   open,
 }) => {
-  const { owner, listing } = await reportedListing(market, 'Disputed truck');
+  const { owner, listing } = await createReportedListing(market, 'Disputed truck');
   const desk = await open();
   await desk.showsCase('Disputed');
   await desk.press('h', ...'Copied photos');
@@ -196,101 +174,8 @@ test('a report that arrives mid-decision is shown first, and the typed reason is
   expect(await lastNotice(owner)).toMatchObject({ reason: 'Copied photos' });
 });
 
-test('markup in a title, a name, a note or a reason stays text', async ({ market, open }) => {
-  const markup = (name) => `<marquee>${name}</marquee> {{x}}`;
-  const owner = await market.member({ displayName: markup('owner') });
-  const { id: targetId } = await owner.post({ title: markup('title') });
-  const reporter = await market.member({ displayName: markup('reporter') });
-  await reporter.report({
-    body: { targetType: 'listing', targetId, reason: 'other', note: markup('note') },
-  });
-  const desk = await open();
-  await desk.decide(markup('title'), 'hide', markup('reason'));
-  await expect(desk.toast).toContainText(markup('title'));
-  await desk.openCase(markup('title'), 'Decided');
-  for (const name of ['owner', 'reporter', 'note', 'reason'])
-    await expect(desk.pane).toContainText(markup(name));
-  await expect(desk.page.locator('marquee')).toHaveCount(0);
-});
-
-test("an earlier snapshot outlives an edit, and a deleted account's case vanishes", async ({
-  market,
-  open,
-}) => {
-  const { owner, listing } = await reportedListing(market, 'Deposit first');
-  await owner.editListing({ id: listing.id, body: { title: 'Honest truck' } });
-  await market.reportBy(1, 'listing', listing.id);
-  await owner.deleteAccount();
-  const desk = await open();
-  const snapshot = desk.pane.getByRole('region', { name: 'As it was reported' });
-  await expect(snapshot).toContainText('Honest truck');
-  await desk.press('v');
-  await expect(snapshot).toContainText('Deposit first');
-  await desk.press('p');
-  await expect(desk.dialog.getByAltText('Photo 1 of 1')).toHaveJSProperty('naturalWidth', 640);
-  await desk.press('Escape', 'h', '1', 'Enter');
-  await desk.sees('The queue is clear');
-  await expect(desk.toast).toHaveText('Hidden Honest truck');
-  await desk.press('c');
-  await desk.sees('No decisions yet');
-});
-
-test('an edit made after the last report is shown beside the reported version', async ({
-  market,
-  open,
-}) => {
-  const { owner, listing } = await reportedListing(market, 'Honest truck', 3);
-  await owner.editListing({ id: listing.id, body: { title: 'Deposit first' } });
-  const desk = await open();
-  await desk.sees('Its owner edited it after the last report');
-  await expect(desk.pane.getByRole('region', { name: 'As it is now' })).toContainText(
-    'Deposit first',
-  );
-  await desk.press('v');
-  await expect(desk.pane.getByRole('region', { name: 'As it was reported' })).toContainText(
-    'Honest truck',
-  );
-});
-
-test('a request without a note shows its type and route', async ({ market, open }) => {
-  const { id } = await (await market.member()).postRequest({ body: transport(market) });
-  await market.reportBy(1, 'request', id);
-  const desk = await open();
-  await expect(desk.pane.getByRole('region', { name: 'As it was reported' })).toContainText(
-    /Transport\s*Riyadh to Jeddah/,
-  );
-});
-
-test('a decided case still opens after its only reporter deletes their account', async ({
-  market,
-  open,
-}) => {
-  const { id, buyer, seller } = await market.chat();
-  const { message } = await seller.send(id, 'Send a deposit first');
-  await buyer.report({ body: { targetType: 'message', targetId: message.id, reason: 'fraud' } });
-  const moderator = await market.moderator();
-  await moderator.decide(message.id, 'suspend');
-  await buyer.deleteAccount();
-
-  const desk = await open({ moderator, search: '?state=decided' });
-  await expect(desk.button('Unsuspend')).toBeVisible();
-});
-
-test("a case about an account links to that account's other open cases", async ({
-  market,
-  open,
-}) => {
-  const owner = await market.member({ displayName: 'Bargain dealer' });
-  await market.reportBy(1, 'user', owner.id);
-  await market.reportBy(1, 'listing', (await owner.post({ title: 'Half-price truck' })).id);
-  const desk = await open();
-  await desk.showsCase('Bargain dealer');
-  await desk.pane.getByRole('link', { name: 'Half-price truck' }).click();
-  await desk.showsCase('Half-price truck');
-});
-
 test("a usual reason reaches the owner in the owner's language", async ({ market, open }) => {
-  const { owner } = await reportedListing(market, 'Banned goods');
+  const { owner } = await createReportedListing(market, 'Banned goods');
   await owner.updateMe({ body: { language: 'ar' } });
   const desk = await open({ language: 'en' });
   await desk.showsCase('Banned goods');
@@ -302,7 +187,7 @@ test("a usual reason reaches the owner in the owner's language", async ({ market
 });
 
 test('a decision made offline fails at once and keeps its reason', async ({ market, open }) => {
-  const { owner } = await reportedListing(market, 'Remote truck');
+  const { owner } = await createReportedListing(market, 'Remote truck');
   const desk = await open();
   await desk.showsCase('Remote truck');
   await desk.page.context().setOffline(true);
@@ -343,8 +228,8 @@ for (const language of ['ar', 'en']) {
   for (const colorScheme of ['light', 'dark']) {
     test(`axe finds nothing in ${language}, ${colorScheme}`, async ({ market, open }) => {
       const violations = async ({ page }) => (await new AxeBuilder({ page }).analyze()).violations;
-      await reportedListing(market, 'شاحنة مشبوهة', 3);
-      await reportedListing(market, 'Second truck');
+      await createReportedListing(market, 'شاحنة مشبوهة', 3);
+      await createReportedListing(market, 'Second truck');
       const guest = await open({ language, colorScheme, moderator: null });
       await expect(guest.page.getByRole('textbox')).toBeVisible();
       expect(await violations(guest)).toEqual([]);

@@ -45,3 +45,7 @@ export async function toldOf(request, people) {
     lists[index].items.filter(({ refId }) => refId === request.id).map(() => name),
   );
 }
+
+export async function listPostedRequests(owner) {
+  return (await owner.listOwnRequests()).items;
+}
