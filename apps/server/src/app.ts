@@ -62,7 +62,7 @@ export async function assembleApp(settings: Settings, outside: Outside): Promise
       });
     },
     async close() {
-      await Promise.all([http.close(), realtime.io.close()]);
+      await Promise.all([http.close(), realtime.close()]);
       await stopJobs();
       await db.pool.end();
     },

@@ -4,7 +4,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 import type { Database } from '../db/database';
-import { relayPool } from './relay-pool';
+import { createRelayPool, type RelayPool } from './relay-pool';
 
 const LARGEST_EVENT_BYTES = 64 * 1024;
 /** Events within this time share one NOTIFY. */
@@ -18,20 +18,19 @@ export const sessionRoom = (tokenHash: string): string => `session:${tokenHash}`
 /** Reaches users' open apps, on whichever server they are connected to. */
 export class Realtime {
   readonly io: Server;
+  private readonly relayPool: RelayPool;
   private readonly forOtherServers: Telling[] = [];
 
   constructor(server: HttpServer, db: Database, log: Logger) {
+    this.relayPool = createRelayPool(db.pool, () => this.reconnectEveryone());
     this.io = new Server(server, {
       serveClient: false,
       maxHttpBufferSize: LARGEST_EVENT_BYTES,
-      adapter: createAdapter(
-        relayPool(db.pool, () => this.reconnectEveryone()),
-        {
-          // PostgreSQL refuses a notice of exactly 8000 bytes, which the default would still send.
-          payloadThreshold: 7900,
-          errorHandler: (err) => log.warn({ err }, 'socket fan-out failed'),
-        },
-      ),
+      adapter: createAdapter(this.relayPool, {
+        // PostgreSQL refuses a notice of exactly 8000 bytes, which the default would still send.
+        payloadThreshold: 7900,
+        errorHandler: (err) => log.warn({ err }, 'socket fan-out failed'),
+      }),
     });
     this.io.on('tellings', (tellings: Telling[]) =>
       tellings.forEach((telling) => this.tellHere(telling)),
@@ -68,6 +67,12 @@ export class Realtime {
   /** Other servers' events were lost while this one could not listen. Apps catch up as they reconnect. */
   reconnectEveryone(): void {
     for (const socket of this.io.sockets.sockets.values()) socket.conn.close();
+  }
+
+  async close(): Promise<void> {
+    // If it is closed while connecting, the adapter leaks its connection and `pool.end` never resolves.
+    await this.relayPool.waitForListener();
+    await this.io.close();
   }
 
   private tellHere([rooms, event, ...payload]: Telling): void {

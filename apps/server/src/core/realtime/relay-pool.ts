@@ -1,17 +1,35 @@
 import type pg from 'pg';
 
+export interface RelayPool extends pg.Pool {
+  /** Resolves once the adapter's latest attempt to connect and LISTEN has succeeded or failed. */
+  waitForListener(): Promise<void>;
+}
+
 /**
- * The pool as Socket.IO's adapter needs it. The adapter never returns a listening connection that
- * died, which would cost the pool a place with each outage.
+ * Wraps `pool` for Socket.IO's adapter. The adapter never releases a LISTEN connection that has
+ * ended, which would leak one pool slot per outage.
  */
-export function relayPool(pool: pg.Pool, onListeningAgain: () => void): pg.Pool {
-  let hasListened = false;
-  async function connect(): Promise<pg.PoolClient> {
+export function createRelayPool(pool: pg.Pool, onReconnect: () => void): RelayPool {
+  let hasConnected = false;
+  let latestConnection: Promise<pg.PoolClient> | undefined;
+
+  async function acquireClient(): Promise<pg.PoolClient> {
     const client = await pool.connect();
     client.once('end', () => client.release(true));
-    if (hasListened) onListeningAgain();
-    hasListened = true;
+    if (hasConnected) onReconnect();
+    hasConnected = true;
     return client;
   }
-  return { connect, query: pool.query.bind(pool) } as pg.Pool;
+
+  function connect(): Promise<pg.PoolClient> {
+    latestConnection = acquireClient();
+    return latestConnection;
+  }
+
+  async function waitForListener(): Promise<void> {
+    // A client runs its queries in order, so this one completes after the adapter's LISTEN.
+    await latestConnection?.then((client) => client.query('select')).catch(() => undefined);
+  }
+
+  return { connect, query: pool.query.bind(pool), waitForListener } as RelayPool;
 }
