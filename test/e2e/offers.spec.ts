@@ -110,3 +110,15 @@ test('a provider withdraws an offer after confirming', async ({ market, openPhon
 
   await expect.poll(async () => (await owner.listOffers({ id })).items).toEqual([]);
 });
+
+for (const [role, expected] of [
+  ['accepted', 'You got the job'],
+  ['rejected', 'Went to someone else'],
+]) {
+  test(`My offers shows the outcome to the ${role} provider`, async ({ market, openPhone }) => {
+    const repair = await createMatchedRepair(market);
+    const phone = await openPhone(repair[role].provider, { path: '/requests' });
+    await phone.choose('My offers');
+    await phone.sees(expected);
+  });
+}

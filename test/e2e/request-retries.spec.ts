@@ -107,15 +107,3 @@ test('a photo added offline uploads when the connection returns', async ({ marke
   await phone.setOffline(false);
   await expect(phone.control(/^Photo$/)).toBeVisible();
 });
-
-for (const [role, expected] of [
-  ['accepted', 'You got the job'],
-  ['rejected', 'Went to someone else'],
-]) {
-  test(`My offers shows the outcome to the ${role} provider`, async ({ market, openPhone }) => {
-    const repair = await createMatchedRepair(market);
-    const phone = await openPhone(repair[role].provider, { path: '/requests' });
-    await phone.choose('My offers');
-    await phone.sees(expected);
-  });
-}

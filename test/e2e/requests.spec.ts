@@ -82,7 +82,7 @@ test('a pin is set by hand on the map, which loads only when opened', async ({
 test("the board links to the viewer's open request", async ({ market, openPhone }) => {
   const owner = await market.member();
   const { id } = await ask(market, owner, transport(market));
-  const provider = await market.member();
+  const provider = await market.member({ displayName: 'Badr' });
   await provider.makeOffer({ id, body: { priceSar: 900 } });
   const phone = await openPhone(owner, { path: '/requests' });
   await phone.sees(/Yours: Transport from Riyadh to Jeddah.*1 offer/);
