@@ -1,3 +1,4 @@
+export * from './confirm-discard-draft';
 export * from './fields';
 export * from './FormDay';
 export * from './number-fields';
